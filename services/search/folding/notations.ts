@@ -6,6 +6,10 @@ import { foldRomaji } from './romaji';
 /** An interface language, Japanese script, or romanized Japanese. */
 export type Notation = Language | 'ja' | 'romaji';
 
+export function isJapaneseNotation(notation: Notation): notation is 'ja' | 'romaji' {
+  return notation === 'ja' || notation === 'romaji';
+}
+
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 const HINDI_RULES: readonly ReplacementRule[] = [
@@ -22,8 +26,8 @@ const THAI_RULES: readonly ReplacementRule[] = [
   [/([\u0e48-\u0e4b])([\u0e31\u0e34-\u0e37])/g, '$2$1'],
 ];
 
-function separateLatinWords(text: string): string {
-  return text.replace(/[a-z]+/g, ' $& ');
+function separateAsciiWords(text: string): string {
+  return text.replace(/[a-z]+|\d+/g, ' $& ');
 }
 
 function convertKatakanaToHiragana(text: string): string {
@@ -35,12 +39,12 @@ function convertKatakanaToHiragana(text: string): string {
 const FOLDS_BY_NOTATION: Partial<Record<Notation, (text: string) => string>> = {
   de: (text) => text.replace(/([aou])e+/g, '$1'),
   hi: (text) => applyRules(text, HINDI_RULES),
-  ja: (text) => separateLatinWords(convertKatakanaToHiragana(text)),
-  ko: (text) => separateLatinWords(foldHangul(text)),
+  ja: (text) => separateAsciiWords(convertKatakanaToHiragana(text)),
+  ko: (text) => separateAsciiWords(foldHangul(text)),
   romaji: foldRomaji,
-  th: (text) => separateLatinWords(applyRules(text, THAI_RULES)),
-  'zh-Hans': separateLatinWords,
-  'zh-Hant': separateLatinWords,
+  th: (text) => separateAsciiWords(applyRules(text, THAI_RULES)),
+  'zh-Hans': separateAsciiWords,
+  'zh-Hant': separateAsciiWords,
 };
 
 /** Applies the rules specific to `notation` to the output of `foldText`. */

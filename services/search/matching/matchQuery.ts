@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 
 import type { Language } from '../../localization/languages';
-import type { Notation } from '../folding/notations';
+import { isJapaneseNotation, type Notation } from '../folding/notations';
 import type { Corpus } from '../indexing/corpus';
 import type { QueryVariant, QueryVariants } from '../query/variants';
 import { matchCorpus, type Tolerance } from './matchCorpus';
@@ -52,7 +52,7 @@ export function matchQuery(
 
   const [primaryCorpora, otherCorpora] = partition(
     corpora,
-    ({ notation }) => notation === language || notation in JAPANESE_WEIGHTS,
+    ({ notation }) => notation === language || isJapaneseNotation(notation),
   );
   runStage(primaryCorpora, [...literal, ...completed], 'strict');
   // One letter starts thousands of words in the other languages.

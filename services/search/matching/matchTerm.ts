@@ -1,4 +1,5 @@
 import { removeSpaces } from '../folding/foldText';
+import { isJapaneseNotation } from '../folding/notations';
 import { type Corpus, type Entry, findOffsets, getEntrySpan } from '../indexing/corpus';
 import { getSearchKey, type Term } from '../query/term';
 import {
@@ -25,6 +26,8 @@ export interface TermOptions {
 }
 
 const MIN_SUBSTRING_LENGTH = 3;
+/** Japanese has few syllables, so three letters occur inside many unrelated words. */
+const MIN_ROMAJI_SUBSTRING_LENGTH = 4;
 const MIN_TYPO_PREFIX_LENGTH = 6;
 const TYPO_WEIGHT = 0.5;
 
@@ -42,7 +45,10 @@ function getMatchType(corpus: Corpus, term: Term, start: number, end: number): M
 }
 
 function findLiteralSpans(corpus: Corpus, term: Term, key: string): Span[] {
-  const allowsSubstring = !term.script.hasWordSpaces || key.length >= MIN_SUBSTRING_LENGTH;
+  const minSubstringLength = isJapaneseNotation(corpus.notation)
+    ? MIN_ROMAJI_SUBSTRING_LENGTH
+    : MIN_SUBSTRING_LENGTH;
+  const allowsSubstring = !term.script.hasWordSpaces || key.length >= minSubstringLength;
   return findOffsets(corpus.text, key)
     .filter((start) => allowsSubstring || corpus.wordBoundaries[start] === 1)
     .map((start) => {
@@ -70,7 +76,7 @@ function findTypoSpans(corpus: Corpus, term: Term, key: string): Span[] {
 
 function getSpellingWeight({ notation }: Corpus, term: Term, entry: Entry): number {
   // A macron is one of several equivalent spellings of a long vowel.
-  if (term.typedSpellings.length === 0 || notation === 'ja' || notation === 'romaji') return 1;
+  if (term.typedSpellings.length === 0 || isJapaneseNotation(notation)) return 1;
   const text = removeSpaces(entry.text.toLowerCase());
   const hasSameSpelling = term.typedSpellings.every((spelling) => text.includes(spelling));
   return hasSameSpelling ? 1 : DIFFERENT_SPELLING_WEIGHT;

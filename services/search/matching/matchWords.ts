@@ -3,13 +3,16 @@ import { sumBy } from 'es-toolkit/math';
 import type { Corpus } from '../indexing/corpus';
 import type { Term } from '../query/term';
 import { matchTerm } from './matchTerm';
-import type { Match, MatchMap } from './scores';
+import { getBestScore, type Match, type MatchMap } from './scores';
 
 /** A shorter word must match a whole word, unless it is last and so may be unfinished. */
 const MIN_PREFIX_WORD_LENGTH = 3;
 
 /** The share of the query's total word weight that a partial match must have. */
 const MIN_PARTIAL_SHARE = 0.4;
+
+/** A partial match is dropped below this ratio to the best score in its corpus. */
+const MIN_RELATIVE_SCORE = 0.6;
 
 /** The item count at which a word has almost no weight. About the number of phrases. */
 const REFERENCE_ITEM_COUNT = 300;
@@ -77,5 +80,7 @@ export function matchSomeWords(corpus: Corpus, terms: readonly Term[]): MatchMap
   const wordMatches = terms.map((term, index) =>
     matchWord(corpus, term, index === terms.length - 1, true),
   );
-  return combineWordMatches(wordMatches, MIN_PARTIAL_SHARE);
+  const matches = combineWordMatches(wordMatches, MIN_PARTIAL_SHARE);
+  const minScore = getBestScore(matches) * MIN_RELATIVE_SCORE;
+  return new Map(Array.from(matches).filter(([, match]) => match.score >= minScore));
 }

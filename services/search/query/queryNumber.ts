@@ -67,7 +67,8 @@ const getSlotReadings = memoize(
   (slot: NumberSlot): { value: number; romaji: string }[] =>
     getSlotSegments(slot).map(({ value, furigana }) => {
       const reading = parseFurigana(furigana)[0]?.reading ?? furigana;
-      return { value, romaji: foldRomaji(convertKanaToRomaji(reading)) };
+      // Folding drops an initial "i" after a word that ends in "e": "zenbu de ichiman en".
+      return { value, romaji: foldRomaji(convertKanaToRomaji(reading)).replace(/^i/, '') };
     }),
   { getCacheKey: (slot) => JSON.stringify(slot) },
 );
