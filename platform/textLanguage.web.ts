@@ -1,0 +1,3 @@
+export function getTextLanguageProps(languageTag: string): { lang: string } {
+  return { lang: languageTag };
+}
