@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Grid } from '@/components/ui/Grid';
+import { Panel } from '@/components/ui/Panel';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SPACING } from '@/constants/layout';
+import type { Question } from '@/services/quiz/types';
+
+import { OptionButton } from './OptionButton';
+import { OptionText } from './OptionText';
+import { QuestionPrompt } from './QuestionPrompt';
+
+interface QuestionViewProps {
+  question: Question;
+  /** When set, the options are disabled and show the result. */
+  selectedIndex?: number;
+  onSelect: (optionIndex: number) => void;
+  onSkipListening?: () => void;
+}
+
+export function QuestionView({
+  question,
+  selectedIndex,
+  onSelect,
+  onSkipListening,
+}: QuestionViewProps): ReactNode {
+  const { t } = useTranslation();
+  const isAnswered = selectedIndex !== undefined;
+
+  function getOptionTone(optionIndex: number): 'success' | 'danger' | undefined {
+    if (isAnswered && optionIndex === question.correctIndex) return 'success';
+    return optionIndex === selectedIndex ? 'danger' : undefined;
+  }
+
+  return (
+    <ScrollScreen isRefreshable={false} contentContainerStyle={styles.content}>
+      <Panel style={styles.prompt}>
+        <AppText role="heading" color="secondaryText" centered>
+          {t(`quiz.instructions.${question.type}`)}
+        </AppText>
+        <QuestionPrompt question={question} onSkipListening={onSkipListening} />
+      </Panel>
+      <Grid minCellWidth={question.type === 'meaning' ? 160 : 140} maxColumnCount={2}>
+        {question.options.map((option, optionIndex) => (
+          <OptionButton
+            key={optionIndex}
+            tone={getOptionTone(optionIndex)}
+            disabled={isAnswered}
+            onPress={() => onSelect(optionIndex)}
+          >
+            <OptionText testID="quiz-option" questionType={question.type} text={option.text} />
+          </OptionButton>
+        ))}
+      </Grid>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg },
+  prompt: { flexGrow: 1, maxHeight: 300, alignItems: 'center', justifyContent: 'center', gap: 0 },
+});
