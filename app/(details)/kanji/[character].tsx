@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { CharacterDetail } from '@/components/characters/CharacterDetail';
+import { CharacterRoute } from '@/components/characters/CharacterRoute';
+
+export default function KanjiDetailRoute(): ReactNode {
+  return <CharacterRoute screen={CharacterDetail} />;
+}

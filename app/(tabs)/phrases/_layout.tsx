@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { TabStack } from '@/components/navigation/TabStack';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function PhrasesLayout(): ReactNode {
+  return <TabStack tabName="phrases" />;
+}
