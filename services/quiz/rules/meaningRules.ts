@@ -54,8 +54,9 @@ export function createMeaningRules(meanings: Meanings): AnswerRules<Kanji> {
 
   function getAnswers(kanji: Kanji): Answer<Kanji>[] {
     // A Chinese meaning can contain the kanji itself, which would reveal the answer.
-    const text = getMeanings(kanji).find((meaning) => !meaning.includes(kanji.char));
-    return text === undefined ? [] : [{ item: kanji, text, format: 'meaning' }];
+    const [text] = getMeanings(kanji);
+    if (text === undefined || text.includes(kanji.char)) return [];
+    return [{ item: kanji, text, format: 'meaning' }];
   }
 
   function isAmbiguous({ item }: Answer<Kanji>, candidate: Answer<Kanji>): boolean {

@@ -105,8 +105,8 @@ function hasSharedMeaning(question: Question, meanings: Meanings): boolean {
 function checkMeaningRules(question: Question, meanings: Meanings): RuleResults {
   return {
     'prompt is the kanji': question.prompt === getItem(question.itemId).char,
-    'each text is the first usable meaning of its item': question.options.every(
-      ({ text, itemId }) => text === meanings[itemId]?.find((meaning) => !meaning.includes(itemId)),
+    'each text is the first meaning of its item': question.options.every(
+      ({ text, itemId }) => text === meanings[itemId]?.[0],
     ),
     'no option contains the prompt': !question.options.some(({ text }) =>
       text.includes(question.prompt),

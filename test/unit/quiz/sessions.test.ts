@@ -111,8 +111,8 @@ describe('createLevelQuiz', () => {
     expect(successRate).toBeLessThan(0.35);
   });
 
-  test('asks the reading if every meaning contains the kanji', () => {
-    const context = createContext({ meanings: { ...englishMeanings, 山: ['山', '高山'] } });
+  test('asks the reading if the first meaning contains the kanji', () => {
+    const context = createContext({ meanings: { ...englishMeanings, 山: ['山', '高峰'] } });
 
     const questions = range(20)
       .flatMap(() => createLevelQuiz(getLevel(getItem('山').levelId), context))
