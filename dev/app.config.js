@@ -1,3 +1,6 @@
 const { expo } = require('../app.json');
 
-module.exports = { ...expo, web: { ...expo.web, favicon: '../assets/icon/favicon.png' } };
+module.exports = {
+  ...expo,
+  web: { ...expo.web, favicon: require.resolve('../assets/icon/favicon.png') },
+};

@@ -30,7 +30,7 @@ function ShowScreen({ phrase, requestedValue }: PhraseScreenProps): ReactNode {
   return (
     <>
       <Animated.View style={[styles.display, rotationStyle]}>
-        <FittedJapanese text={utterance.japanese} />
+        <FittedJapanese utterance={utterance} />
       </Animated.View>
       <Footer>
         <AppText color="secondaryText" centered>
@@ -58,7 +58,7 @@ export default function ShowRoute(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  display: { flex: 1, paddingHorizontal: SPACING.xl },
+  display: { flex: 1, paddingHorizontal: SPACING.lg },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   play: { flex: 1 },
 });

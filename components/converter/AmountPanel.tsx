@@ -14,6 +14,8 @@ import { formatNumber } from '@/services/localization/formatting';
 import { MAX_AMOUNT, type ParsedAmount } from '@/services/money/amount';
 import type { Money } from '@/services/money/conversion';
 
+const MAX_LARGE_RESULT_LENGTH = 10;
+
 interface AmountPanelProps {
   text: string;
   status: ParsedAmount['status'];
@@ -47,7 +49,7 @@ export function AmountPanel({
         aria-label={label}
         inputMode="numeric"
         enterKeyHint="done"
-        selectTextOnFocus
+        clearButtonMode="while-editing"
         maxFontSizeMultiplier={1.2}
         placeholder="0"
         placeholderTextColor={palette.secondaryText}
@@ -81,8 +83,6 @@ export function AmountPanel({
     </Panel>
   );
 }
-
-const MAX_LARGE_RESULT_LENGTH = 10;
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.sm },

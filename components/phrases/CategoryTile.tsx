@@ -25,15 +25,18 @@ export function CategoryTile({ category }: { category: Category }): ReactNode {
       onPress={() => router.navigate(`/phrases/category/${category.id}`)}
       style={[styles.tile, { backgroundColor }]}
     >
-      <IconBadge name={category.icon} tone={category.id === 'emergencies' ? 'danger' : 'accent'} />
-      <View>
-        <AppText variant="label">{t(`categories.${category.id}`)}</AppText>
-        <AppText variant="caption" color="secondaryText">
+      <View style={styles.summary}>
+        <IconBadge
+          name={category.icon}
+          tone={category.id === 'emergencies' ? 'danger' : 'accent'}
+        />
+        <AppText variant="caption" color="secondaryText" style={styles.count}>
           {hasPro
             ? t('phrases.count', { count: phrases.length })
             : t('phrases.freeCount', { free: freeCount, total: phrases.length })}
         </AppText>
       </View>
+      <AppText variant="label">{t(`categories.${category.id}`)}</AppText>
     </Touchable>
   );
 }
@@ -42,8 +45,10 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: SPACING.sm,
-    padding: SPACING.lg,
-    paddingRight: SPACING.sm,
+    padding: SPACING.md,
+    paddingBottom: SPACING.lg,
     borderRadius: RADIUS.card,
   },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  count: { flex: 1, textAlign: 'right' },
 });

@@ -27,7 +27,7 @@ export function PhraseCard({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { getPhraseTranslation, getPhraseNote } = useContentText();
-  const { japanese, furigana, romaji, numberValue } = utterance;
+  const { japanese, furigana, romaji, pronunciation, numberValue } = utterance;
   const translation = getPhraseTranslation(phrase.id, numberValue);
   const note = getPhraseNote(phrase.id);
 
@@ -43,7 +43,7 @@ export function PhraseCard({
         </View>
       )}
       <View>
-        <RubyText markup={furigana} size={28} font="bold" />
+        <RubyText markup={furigana} pronunciation={pronunciation} size={28} font="bold" />
         <AppText color="accent">{romaji}</AppText>
       </View>
       <AppText variant="subtitle">{translation}</AppText>

@@ -60,6 +60,6 @@ export function QuestionView({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.lg },
-  prompt: { flexGrow: 1, maxHeight: 300, alignItems: 'center', justifyContent: 'center', gap: 0 },
+  content: { gap: SPACING.lg },
+  prompt: { minHeight: 212, alignItems: 'center', justifyContent: 'center', gap: 0 },
 });

@@ -5,7 +5,7 @@ import type { JapaneseFont } from '@/constants/typography';
 import { useSetting } from '@/hooks/useSetting';
 import { getTextLanguageProps } from '@/platform/textLanguage';
 import { parseFurigana } from '@/services/content/furigana';
-import { groupUnbreakableRuns } from '@/services/content/lineBreaking';
+import { type Cluster, splitIntoWordGroups } from '@/services/content/lineBreaking';
 
 import { JapaneseText } from './JapaneseText';
 
@@ -15,52 +15,67 @@ const MIN_READING_SIZE = 11;
 interface RubyTextProps {
   /** Furigana markup, such as `[駅|えき]はどこ`. */
   markup: string;
+  /** Its spaces mark where lines should break. Omitted for a single word. */
+  pronunciation?: string;
   size: number;
   font?: JapaneseFont;
-  centered?: boolean;
+}
+
+function RubyCluster({
+  cluster,
+  size,
+  font,
+}: Pick<RubyTextProps, 'size' | 'font'> & { cluster: Cluster }): ReactNode {
+  const readingSize = Math.max(MIN_READING_SIZE, Math.round(size * READING_SIZE_RATIO));
+  return (
+    <View style={styles.cluster}>
+      {cluster.map(({ base, reading }, index) => (
+        <View key={index} style={styles.segment}>
+          {reading && (
+            <JapaneseText
+              aria-hidden
+              size={readingSize}
+              color="secondaryText"
+              style={styles.reading}
+            >
+              {reading}
+            </JapaneseText>
+          )}
+          <JapaneseText size={size} font={font}>
+            {base}
+          </JapaneseText>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /** Japanese text with its readings above it, or without them when the furigana setting is off. */
-export function RubyText({ markup, size, font, centered }: RubyTextProps): ReactNode {
+export function RubyText({ markup, pronunciation = '', size, font }: RubyTextProps): ReactNode {
   const [showFurigana] = useSetting('showFurigana');
   const segments = parseFurigana(markup);
   const plainText = segments.map((segment) => segment.base).join('');
 
   if (!showFurigana || plainText === markup) {
     return (
-      <JapaneseText size={size} font={font} centered={centered}>
+      <JapaneseText size={size} font={font}>
         {plainText}
       </JapaneseText>
     );
   }
 
-  const readingSize = Math.max(MIN_READING_SIZE, Math.round(size * READING_SIZE_RATIO));
   return (
     <View
       {...getTextLanguageProps('ja')}
       accessible
       role="group"
       aria-label={plainText}
-      style={[styles.lines, centered && styles.centered]}
+      style={styles.wrappingRow}
     >
-      {groupUnbreakableRuns(segments).map((run, runIndex) => (
-        <View key={runIndex} style={styles.run}>
-          {run.map(({ base, reading }, segmentIndex) => (
-            <View key={segmentIndex} style={styles.segment}>
-              {reading && (
-                <JapaneseText
-                  aria-hidden
-                  size={readingSize}
-                  color="secondaryText"
-                  style={styles.reading}
-                >
-                  {reading}
-                </JapaneseText>
-              )}
-              <JapaneseText size={size} font={font}>
-                {base}
-              </JapaneseText>
-            </View>
+      {splitIntoWordGroups(markup, pronunciation).map((group, groupIndex) => (
+        <View key={groupIndex} style={styles.wrappingRow}>
+          {group.map((cluster, clusterIndex) => (
+            <RubyCluster key={clusterIndex} cluster={cluster} size={size} font={font} />
           ))}
         </View>
       ))}
@@ -69,9 +84,8 @@ export function RubyText({ markup, size, font, centered }: RubyTextProps): React
 }
 
 const styles = StyleSheet.create({
-  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
-  centered: { justifyContent: 'center' },
-  run: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  wrappingRow: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  cluster: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
   segment: { alignItems: 'center', flexShrink: 1 },
   reading: { marginBottom: -4 },
 });

@@ -10,14 +10,15 @@ export interface Utterance {
   japanese: string;
   furigana: string;
   romaji: string;
+  pronunciation: string;
   clipIds: string[];
   numberValue?: number;
 }
 
 export function createUtterance(phrase: Phrase, requestedValue?: number): Utterance {
-  const { japanese, furigana, romaji, numberSlot } = phrase;
+  const { japanese, furigana, romaji, pronunciation, numberSlot } = phrase;
   const phraseClipId = getPhraseClipId(phrase.id);
-  if (!numberSlot) return { japanese, furigana, romaji, clipIds: [phraseClipId] };
+  if (!numberSlot) return { japanese, furigana, romaji, pronunciation, clipIds: [phraseClipId] };
 
   const numberValue = resolveNumberValue(numberSlot, requestedValue);
   const segment = getNumberSegment(numberSlot.unit, numberValue);
@@ -26,6 +27,7 @@ export function createUtterance(phrase: Phrase, requestedValue?: number): Uttera
     japanese: japanese + segment.japanese,
     furigana: furigana + segment.furigana,
     romaji: `${romaji} ${startsSentence ? upperFirst(segment.romaji) : segment.romaji}`,
+    pronunciation: `${pronunciation} ${segment.pronunciation}`,
     clipIds: [phraseClipId, getNumberClipId(numberSlot.unit, numberValue)],
     numberValue,
   };

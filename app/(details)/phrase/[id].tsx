@@ -34,10 +34,11 @@ function PhraseDetailScreen({ phrase, requestedValue }: PhraseScreenProps): Reac
         }}
       />
       <ScrollScreen>
-        <PhraseCard phrase={phrase} utterance={utterance} />
+        {/* The stepper comes first, so that it does not move when the phrase wraps differently. */}
         {phrase.numberSlot && numberValue !== undefined && (
           <NumberStepper slot={phrase.numberSlot} value={numberValue} onChange={setSelectedValue} />
         )}
+        <PhraseCard phrase={phrase} utterance={utterance} />
         <PhraseSection
           title={t('phrases.replies')}
           phrases={phrase.replyIds?.map(getPhrase) ?? []}
