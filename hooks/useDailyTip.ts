@@ -11,7 +11,7 @@ const DATE_CHECK_INTERVAL_MS = 5000;
 
 /**
  * Returns today's tip and collects its stamp, but only while the screen is focused and the app is
- * in the foreground. Undefined before the first focus, since native tabs mount every tab at launch.
+ * in the foreground. Undefined before the first focus.
  */
 export function useDailyTip(): Tip | undefined {
   const dispatch = useAppDispatch();

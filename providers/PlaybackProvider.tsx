@@ -12,6 +12,7 @@ import { AppState } from 'react-native';
 
 import { useAppStore } from '@/hooks/useAppStore';
 import { createAudioOutput } from '@/platform/audio/audioOutput';
+import { releaseAudioSession } from '@/platform/audio/audioSession';
 import { speakJapanese, stopSpeech } from '@/platform/speech';
 import { createClipPlayer, type PlaybackResult } from '@/services/audio/clipPlayer';
 import { getClipPath } from '@/services/content/clips';
@@ -53,10 +54,12 @@ export function PlaybackProvider({ children }: PropsWithChildren): ReactNode {
       activeRequest.current?.stop();
       activeRequest.current = undefined;
       setActiveSoundKey(undefined);
+      releaseAudioSession();
     }
 
     async function playSound(sound: Sound): Promise<void> {
       stopSound();
+      releaseAudioSession.cancel();
       const { voice, speed } = selectSettings(store.getState());
       const request =
         'clipIds' in sound
@@ -78,10 +81,8 @@ export function PlaybackProvider({ children }: PropsWithChildren): ReactNode {
   }, [clipPlayer, store]);
 
   useEffect(() => {
-    // The system pauses a background app's player, which would otherwise be reported as a stall.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') playback.stopSound();
-    });
+    // The system pauses the player for a call or in the background, which would look like a stall.
+    const subscription = AppState.addEventListener('change', playback.stopSound);
     return () => subscription.remove();
   }, [playback]);
 

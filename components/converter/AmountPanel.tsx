@@ -49,6 +49,7 @@ export function AmountPanel({
         aria-label={label}
         inputMode="numeric"
         enterKeyHint="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         clearButtonMode="while-editing"
         maxFontSizeMultiplier={1.2}
         placeholder="0"

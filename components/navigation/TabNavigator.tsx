@@ -13,6 +13,11 @@ export function TabNavigator(): ReactNode {
   return (
     <NativeTabs
       tintColor={palette.accent}
+      iconColor={{ default: palette.secondaryText, selected: palette.accent }}
+      labelStyle={{
+        default: { color: palette.secondaryText },
+        selected: { color: palette.accent },
+      }}
       backgroundColor={palette.surface}
       indicatorColor={palette.accentFill}
       labelVisibilityMode="labeled"

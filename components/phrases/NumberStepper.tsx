@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContentText } from '@/providers/LanguageProvider';
 import type { NumberSlot } from '@/services/content/schemas';
 import { formatNumber } from '@/services/localization/formatting';
@@ -25,6 +26,8 @@ export function NumberStepper({ slot, value, onChange }: NumberStepperProps): Re
   const { language } = useContentText();
   const largeStepText = formatNumber(LARGE_YEN_STEP, language);
 
+  useAnnouncement(formatNumber(value, language));
+
   function getStepProps(delta: number): ButtonProps {
     const nextValue = resolveNumberValue(slot, value + delta);
     const label = t(delta > 0 ? 'phrases.increase' : 'phrases.decrease', {
@@ -42,7 +45,7 @@ export function NumberStepper({ slot, value, onChange }: NumberStepperProps): Re
     <Panel>
       <View style={styles.stepper}>
         <IconButton {...getStepProps(-slot.step)} icon="minus" variant="secondary" size={52} />
-        <View accessible aria-live="polite" style={styles.value}>
+        <View accessible style={styles.value}>
           <AppText variant="title" centered maxFontSizeMultiplier={1.2} testID="number-value">
             {formatNumber(value, language)}
           </AppText>

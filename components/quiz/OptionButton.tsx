@@ -9,18 +9,30 @@ import { usePalette } from '@/providers/PaletteProvider';
 interface OptionButtonProps {
   /** Set on the right option and on a wrong selection, once the question is answered. */
   tone?: 'success' | 'danger';
+  isJapanese: boolean;
   disabled: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-export function OptionButton({ tone, disabled, onPress, children }: OptionButtonProps): ReactNode {
+export function OptionButton({
+  tone,
+  isJapanese,
+  disabled,
+  onPress,
+  children,
+}: OptionButtonProps): ReactNode {
   const palette = usePalette();
   const colors = tone
     ? { backgroundColor: palette[`${tone}Fill`], borderColor: palette[tone] }
     : { backgroundColor: palette.surface, borderColor: palette.surface };
   return (
-    <Touchable disabled={disabled} onPress={onPress} style={[styles.option, colors]}>
+    <Touchable
+      accessibilityLanguage={isJapanese ? 'ja' : undefined}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.option, colors]}
+    >
       {children}
       {tone && (
         <View style={styles.mark}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { JapaneseText } from '@/components/ui/JapaneseText';
 import { splitReading } from '@/services/content/readings';
+import { hasJapaneseOptions } from '@/services/learning/answers';
 import type { QuestionType } from '@/services/quiz/types';
 
 interface OptionTextProps {
@@ -12,7 +13,7 @@ interface OptionTextProps {
 }
 
 export function OptionText({ questionType, text, testID }: OptionTextProps): ReactNode {
-  if (questionType === 'meaning' || questionType === 'kanaToSound') {
+  if (!hasJapaneseOptions(questionType)) {
     return (
       <AppText
         testID={testID}

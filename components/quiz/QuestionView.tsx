@@ -7,6 +7,7 @@ import { Grid } from '@/components/ui/Grid';
 import { Panel } from '@/components/ui/Panel';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SPACING } from '@/constants/layout';
+import { hasJapaneseOptions } from '@/services/learning/answers';
 import type { Question } from '@/services/quiz/types';
 
 import { OptionButton } from './OptionButton';
@@ -48,6 +49,7 @@ export function QuestionView({
           <OptionButton
             key={optionIndex}
             tone={getOptionTone(optionIndex)}
+            isJapanese={hasJapaneseOptions(question.type)}
             disabled={isAnswered}
             onPress={() => onSelect(optionIndex)}
           >

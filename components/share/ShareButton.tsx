@@ -18,9 +18,7 @@ export function ShareButton({ card }: { card: ShareCardContent }): ReactNode {
 
   async function shareCard(): Promise<void> {
     if (!cardRef.current) return;
-    await shareViewAsImage(cardRef.current, 'kotoeki-card').catch(() =>
-      dispatch(showNotice('shareFailed')),
-    );
+    await shareViewAsImage(cardRef.current).catch(() => dispatch(showNotice('shareFailed')));
     setIsSharing(false);
   }
 

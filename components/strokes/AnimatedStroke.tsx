@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
-import {
-  createAnimatedComponent,
-  interpolate,
-  type SharedValue,
-  useAnimatedProps,
-} from 'react-native-reanimated';
+import Animated, { interpolate, type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import type { TimedStroke } from '@/services/strokes/timeline';
 
-const AnimatedPath = createAnimatedComponent(Path);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface AnimatedStrokeProps {
   stroke: TimedStroke;

@@ -7,7 +7,7 @@ import { Text as SvgText } from 'react-native-svg';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/layout';
-import { JAPANESE_FONTS } from '@/constants/typography';
+import { BOLD_SVG_FONT } from '@/components/ui/svgFont';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useStrokeAnimation } from '@/hooks/useStrokeAnimation';
 import { loadStrokes } from '@/platform/strokeData';
@@ -44,7 +44,7 @@ export function StrokeOrder({ item }: { item: LearningItem }): ReactNode {
               x={x}
               y={y}
               fontSize={6}
-              fontFamily={JAPANESE_FONTS.bold}
+              {...BOLD_SVG_FONT}
               fill={palette.vermilion}
             >
               {index + 1}

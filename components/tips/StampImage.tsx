@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import stampArtData from '@/assets/stamps/art.json';
-import { JAPANESE_FONTS } from '@/constants/typography';
+import { BOLD_SVG_FONT } from '@/components/ui/svgFont';
 import { usePalette } from '@/providers/PaletteProvider';
 import type { StampArt } from '@/services/content/schemas';
 import { getStamp } from '@/services/content/tips';
@@ -26,14 +26,7 @@ export function StampImage({ stampId, size }: { stampId: string; size: number })
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <SvgText
-          x={60}
-          y={98}
-          fill={color}
-          fontFamily={JAPANESE_FONTS.bold}
-          fontSize={12}
-          textAnchor="middle"
-        >
+        <SvgText x={60} y={98} fill={color} {...BOLD_SVG_FONT} fontSize={12} textAnchor="middle">
           {getStamp(stampId).japaneseName}
         </SvgText>
       </Svg>

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { createAnimatedComponent, useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -12,8 +12,13 @@ import type { Stroke } from '@/services/content/schemas';
 import { STROKE_GRID_SIZE } from '@/services/strokes/timeline';
 import type { Point } from '@/services/tracing/judgeStroke';
 
-const AnimatedPath = createAnimatedComponent(Path);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 const MAX_PAD_SIZE = 480;
+
+function formatPathData(points: readonly Point[]): string {
+  'worklet';
+  return points.length > 0 ? `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}` : 'M0 0';
+}
 
 interface TracePadProps {
   strokes: readonly Stroke[];
@@ -41,18 +46,14 @@ export function TracePad({ strokes, isEnabled, onStrokeEnd, children }: TracePad
     .enabled(isEnabled)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(appendPoint)
-    .onUpdate(appendPoint)
+    .onBegin((event) => appendPoint(event))
+    .onUpdate((event) => appendPoint(event))
     .onEnd((_event, isCompleted) => {
       if (isCompleted) scheduleOnRN(onStrokeEnd, points.get());
     })
     .onFinalize(() => points.set([]));
 
-  const lineProps = useAnimatedProps(() => ({
-    d: points
-      .get()
-      .reduce((path, { x, y }, index) => `${path}${index === 0 ? 'M' : 'L'}${x} ${y}`, 'M0 0'),
-  }));
+  const lineProps = useAnimatedProps(() => ({ d: formatPathData(points.get()) }));
 
   return (
     <View

@@ -30,6 +30,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
+      accessibilityLanguage={isJapanese ? 'ja' : undefined}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...touchableProps}
       style={[styles.chip, { backgroundColor: isSelected ? palette.accent : palette.surface }]}

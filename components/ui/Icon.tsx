@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
@@ -18,11 +18,14 @@ interface IconProps {
 export function Icon({ name, size = 22, color = 'accent' }: IconProps): ReactNode {
   const tintColor = usePalette()[color];
   const { ios, material, path }: IconDefinition = ICONS[name];
+  // On Android a symbol is a text glyph, which the system would scale beyond its box.
+  const glyphSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
   return (
     <View aria-hidden>
       <SymbolView
         name={{ ios, android: material, web: material }}
-        size={size}
+        size={glyphSize}
+        style={[styles.box, { width: size, height: size }]}
         tintColor={tintColor}
         fallback={
           path && (
@@ -41,3 +44,5 @@ export function Icon({ name, size = 22, color = 'accent' }: IconProps): ReactNod
     </View>
   );
 }
+
+const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

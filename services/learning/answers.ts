@@ -1,5 +1,5 @@
 import { getScore } from '../quiz/scoring';
-import type { Question, QuizOption } from '../quiz/types';
+import type { Question, QuestionType, QuizOption } from '../quiz/types';
 
 export interface Answer {
   question: Question;
@@ -16,6 +16,10 @@ export function countCorrectAnswers(answers: readonly Answer[]): number {
 
 export function scoreAnswers(answers: readonly Answer[]): number {
   return getScore(countCorrectAnswers(answers), answers.length);
+}
+
+export function hasJapaneseOptions(questionType: QuestionType): boolean {
+  return questionType !== 'meaning' && questionType !== 'kanaToSound';
 }
 
 export function getOption(question: Question, optionIndex: number): QuizOption {

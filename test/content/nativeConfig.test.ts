@@ -78,7 +78,6 @@ describe('Android', () => {
   test('the app and its libraries request only the expected permissions', async () => {
     expect(mergePermissions([manifest, ...(await readLibraryManifests())])).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
-      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.VIBRATE',

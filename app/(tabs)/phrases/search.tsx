@@ -33,7 +33,8 @@ export default function SearchScreen(): ReactNode {
 
   return (
     <>
-      <Stack.Screen options={{ title: t('search.title') }} />
+      {/* Under iOS's default translucent header, offset 0 would hide the first results. */}
+      <Stack.Screen options={{ title: t('search.title'), headerTransparent: false }} />
       <HeaderSearchField
         placeholder={t('search.placeholder')}
         value={query}
