@@ -4,7 +4,7 @@ import { ALL_KANJI } from '../content/learningItems';
 import type { Language } from '../localization/languages';
 import { groupHits } from './grouping';
 import { createKanjiHit, createPhraseHit } from './hits';
-import { CONFIDENT_SCORE, matchQuery } from './matching/matchQuery';
+import { matchQuery } from './matching/matchQuery';
 import { addMatch, getBestScore, type Match, sortMatches } from './matching/scores';
 import { normalizeQuery } from './query/term';
 import { createQueryVariants } from './query/variants';
@@ -14,8 +14,8 @@ import type { SearchGroup } from './types';
 
 export const MAX_GROUP_SIZE = 40;
 
-/** The score of the first kanji in a query's text. Lower than any whole-word match. */
-const CONTAINED_KANJI_SCORE = 40;
+/** The score of the first kanji in a query's text. Lower than a partial match of a phrase. */
+const CONTAINED_KANJI_SCORE = 20;
 
 const KANJI_INDEXES = new Map(ALL_KANJI.map((kanji, index) => [kanji.char, index]));
 
@@ -40,8 +40,8 @@ export function searchContent(
   const variants = createQueryVariants(normalizedQuery, language);
 
   const phraseMatches = matchQuery(index.phraseCorpora, variants, language, 'partial');
-  const kanjiTolerance = getBestScore(phraseMatches) < CONFIDENT_SCORE ? 'typo' : 'strict';
-  const kanjiMatches = matchQuery(index.kanjiCorpora, variants, language, kanjiTolerance);
+  const phraseScore = getBestScore(phraseMatches);
+  const kanjiMatches = matchQuery(index.kanjiCorpora, variants, language, 'typo', phraseScore);
   matchContainedKanji(normalizedQuery).forEach((match) => addMatch(kanjiMatches, match));
 
   const phraseHits = sortMatches(phraseMatches)

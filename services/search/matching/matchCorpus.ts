@@ -2,7 +2,7 @@ import type { Corpus } from '../indexing/corpus';
 import type { ParsedQuery } from '../query/term';
 import { matchTerm } from './matchTerm';
 import { matchAllWords, matchSomeWords } from './matchWords';
-import { type MatchMap, mergeMatches } from './scores';
+import { BASE_SCORES, type MatchMap, mergeMatches } from './scores';
 import { segmentTerm } from './segmentation';
 
 /**
@@ -14,9 +14,23 @@ export type Tolerance = 'strict' | 'typo' | 'partial';
 /** Ranks separate words below the same words in sequence. */
 const SEPARATE_WORDS_WEIGHT = 0.9;
 
+/** A synonym of more phrases than this is a topic ("train") rather than a paraphrase ("thanks"). */
+const MAX_PARAPHRASE_ITEM_COUNT = 2;
+const PARAPHRASE_BONUS = 5;
+
+/** Ranks an exact match of a paraphrase above the sentences that only contain the query. */
+function addParaphraseBonus(matches: MatchMap): void {
+  const synonymMatches = Array.from(matches.values()).filter(
+    ({ entry, score }) => entry.field === 'synonym' && score === BASE_SCORES.synonym.exact,
+  );
+  if (synonymMatches.length > MAX_PARAPHRASE_ITEM_COUNT) return;
+  for (const match of synonymMatches) match.score += PARAPHRASE_BONUS;
+}
+
 export function matchCorpus(corpus: Corpus, query: ParsedQuery, tolerance: Tolerance): MatchMap {
   const allowsTypo = tolerance !== 'strict';
   const matches = matchTerm(corpus, query.wholeTerm, { allowsTypo, requiresWholeWord: false });
+  addParaphraseBonus(matches);
 
   const terms = allowsTypo
     ? query.wordTerms.flatMap((term) => segmentTerm(corpus, term))

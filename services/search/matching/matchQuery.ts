@@ -20,19 +20,27 @@ function getNotationWeight(notation: Notation, language: Language): number {
   return notation === language ? 1 : (JAPANESE_WEIGHTS[notation] ?? OTHER_LANGUAGE_WEIGHT);
 }
 
-function isSingleLetter({ wholeTerm }: QueryVariant): boolean {
-  return wholeTerm.script.hasWordSpaces && wholeTerm.text.length === 1;
+function hasOnlySingleLetters({ wordTerms }: QueryVariant): boolean {
+  return wordTerms.every(({ script, text }) => script.hasWordSpaces && text.length === 1);
+}
+
+function hasLongWord({ wordTerms }: QueryVariant): boolean {
+  return wordTerms.some(
+    ({ script, text }) => !script.hasWordSpaces || text.length > script.minTypoLength,
+  );
 }
 
 /**
  * Matches in stages of increasing tolerance, up to `maxTolerance`. A stage runs only while the
- * earlier ones have no good match.
+ * earlier ones have no good match. `competingScore` is the best score that the query already has
+ * outside `corpora`.
  */
 export function matchQuery(
   corpora: readonly Corpus[],
   { literal, completed, transliterated }: QueryVariants,
   language: Language,
   maxTolerance: Tolerance,
+  competingScore = 0,
 ): MatchMap {
   const matches: MatchMap = new Map();
 
@@ -50,19 +58,26 @@ export function matchQuery(
     }
   }
 
+  function isBestScoreBelow(threshold: number): boolean {
+    return Math.max(competingScore, getBestScore(matches)) < threshold;
+  }
+
   const [primaryCorpora, otherCorpora] = partition(
     corpora,
     ({ notation }) => notation === language || isJapaneseNotation(notation),
   );
   runStage(primaryCorpora, [...literal, ...completed], 'strict');
   // One letter starts thousands of words in the other languages.
-  if (literal.some(isSingleLetter) && matches.size > 0) return matches;
+  if (literal.some(hasOnlySingleLetters) && matches.size > 0) return matches;
 
   runStage(otherCorpora, [...literal, ...completed], 'strict');
   if (maxTolerance === 'strict') return matches;
 
-  if (getBestScore(matches) < CONFIDENT_SCORE) runStage(primaryCorpora, transliterated, 'strict');
-  if (getBestScore(matches) < CONFIDENT_SCORE) runStage(primaryCorpora, literal, maxTolerance);
-  if (getBestScore(matches) < PLAUSIBLE_SCORE) runStage(otherCorpora, literal, 'typo');
+  if (isBestScoreBelow(CONFIDENT_SCORE)) runStage(primaryCorpora, transliterated, 'strict');
+  if (isBestScoreBelow(CONFIDENT_SCORE)) runStage(primaryCorpora, literal, maxTolerance);
+  // Almost any four letters are one edit from a word in one of the other languages.
+  if (isBestScoreBelow(PLAUSIBLE_SCORE)) {
+    runStage(otherCorpora, literal.filter(hasLongWord), 'typo');
+  }
   return matches;
 }

@@ -34,6 +34,9 @@ const TYPO_WEIGHT = 0.5;
 /** Applies when the query has accents that the entry lacks: "mưa" (rain) against "mua" (buy). */
 const DIFFERENT_SPELLING_WEIGHT = 0.75;
 
+/** A macron or circumflex is one of several equivalent spellings of a long vowel. */
+const ROMAJI_WORD = /^[a-zāīūēōâîûêô]+$/;
+
 const KANA_VOICING_MARKS = /[\u3099\u309a]/g;
 
 /** In a script without spaces a word may start or end at any offset, so spans rank one higher. */
@@ -62,8 +65,9 @@ function findTypoSpans(corpus: Corpus, term: Term, key: string): Span[] {
   if (key.replace(KANA_VOICING_MARKS, '').length < minTypoLength) return [];
 
   const allowsPrefix = !hasWordSpaces || key.length >= MIN_TYPO_PREFIX_LENGTH;
-  return findTypoStarts(corpus.text, key)
-    .filter((start) => (hasWordSpaces ? corpus.wordBoundaries[start] === 1 : start >= 0))
+  const isValidStart = (start: number): boolean =>
+    !hasWordSpaces || corpus.wordBoundaries[start] === 1;
+  return findTypoStarts(corpus.text, key, isValidStart)
     .flatMap((start) =>
       findTypoEnds(corpus.text, key, start).map((end): Span => ({
         start,
@@ -75,10 +79,11 @@ function findTypoSpans(corpus: Corpus, term: Term, key: string): Span[] {
 }
 
 function getSpellingWeight({ notation }: Corpus, term: Term, entry: Entry): number {
-  // A macron is one of several equivalent spellings of a long vowel.
-  if (term.typedSpellings.length === 0 || isJapaneseNotation(notation)) return 1;
+  if (term.typedSpellings.length === 0) return 1;
   const text = removeSpaces(entry.text.toLowerCase());
-  const hasSameSpelling = term.typedSpellings.every((spelling) => text.includes(spelling));
+  const hasSameSpelling = term.typedSpellings.every((spelling) =>
+    isJapaneseNotation(notation) ? ROMAJI_WORD.test(spelling) : text.includes(spelling),
+  );
   return hasSameSpelling ? 1 : DIFFERENT_SPELLING_WEIGHT;
 }
 

@@ -1,16 +1,21 @@
 import { findOffsets } from '../indexing/corpus';
 
 /**
- * Returns the offsets of `text` where `term` may start with one typo. One edit leaves either the
- * part before the middle character or the part after it intact.
+ * Returns the offsets of `text` that pass `isValidStart` and where `term` may start with one typo.
+ * One edit leaves either the part before the middle character or the part after it intact.
  */
-export function findTypoStarts(text: string, term: string): number[] {
+export function findTypoStarts(
+  text: string,
+  term: string,
+  isValidStart: (offset: number) => boolean,
+): number[] {
   const middleIndex = Math.floor(term.length / 2);
-  const starts = findOffsets(text, term.slice(0, middleIndex));
-  const suffix = term.slice(middleIndex + 1);
-  findOffsets(text, suffix).forEach((suffixOffset) => {
-    const start = suffixOffset - middleIndex - 1;
-    starts.push(start - 1, start, start + 1);
+  const starts = findOffsets(text, term.slice(0, middleIndex)).filter(isValidStart);
+  findOffsets(text, term.slice(middleIndex + 1)).forEach((suffixOffset) => {
+    const alignedStart = suffixOffset - middleIndex - 1;
+    for (let start = alignedStart - 1; start <= alignedStart + 1; start += 1) {
+      if (start >= 0 && isValidStart(start)) starts.push(start);
+    }
   });
   return starts;
 }
