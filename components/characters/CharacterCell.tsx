@@ -14,6 +14,7 @@ import { useProGate } from '@/hooks/useProGate';
 import { usePalette } from '@/providers/PaletteProvider';
 import { isKanji } from '@/services/content/learningItems';
 import type { LearningItem } from '@/services/content/schemas';
+import { hasLongWord } from '@/services/localization/wordLength';
 
 import { MasteryBar } from './MasteryBar';
 
@@ -34,7 +35,7 @@ export function CharacterCell({
   const { t } = useTranslation();
   const palette = usePalette();
   const { isLocked, openRoute } = useProGate(item);
-  const [gloss] = useItemGlosses(item);
+  const [gloss = ''] = useItemGlosses(item);
   const mastery = useMastery(item);
 
   return (
@@ -60,7 +61,8 @@ export function CharacterCell({
           variant={isKanji(item) ? 'micro' : 'caption'}
           color="secondaryText"
           centered
-          style={styles.gloss}
+          android_hyphenationFrequency="normal"
+          style={[styles.gloss, hasLongWord(gloss) && styles.condensed]}
         >
           {gloss}
         </AppText>
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.cell,
   },
   gloss: { alignSelf: 'stretch' },
+  condensed: { fontSize: 10, letterSpacing: -0.4, marginHorizontal: -2 },
   mastery: { position: 'absolute', bottom: 5 },
   lock: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

@@ -12,17 +12,19 @@ import { getKanaClipId } from '@/services/content/clips';
 import { isKanji } from '@/services/content/learningItems';
 import { getMainReadings, romanizeReading } from '@/services/content/readings';
 import type { LearningItem } from '@/services/content/schemas';
+import { hasLongWord } from '@/services/localization/wordLength';
 
 export function CharacterHeading({ item }: { item: LearningItem }): ReactNode {
   const { t } = useTranslation();
   const glossText = useItemGlosses(item).join(', ');
+  const meaningVariant = hasLongWord(glossText) ? 'headline' : 'subtitle';
   return (
     <View style={styles.heading}>
       <JapaneseText testID="character" font="textbook" size={52}>
         {item.char}
       </JapaneseText>
       <View style={styles.gloss}>
-        <AppText role="heading" variant={isKanji(item) ? 'subtitle' : 'title'}>
+        <AppText role="heading" variant={isKanji(item) ? meaningVariant : 'title'}>
           {glossText}
         </AppText>
         {isKanji(item) && (

@@ -46,7 +46,7 @@ export function OptionButton({
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    minHeight: 80,
+    minHeight: 68,
     justifyContent: 'center',
     padding: SPACING.sm,
     borderWidth: 2,

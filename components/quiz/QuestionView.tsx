@@ -8,6 +8,7 @@ import { Panel } from '@/components/ui/Panel';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SPACING } from '@/constants/layout';
 import { hasJapaneseOptions } from '@/services/learning/answers';
+import { hasLongWord } from '@/services/localization/wordLength';
 import type { Question } from '@/services/quiz/types';
 
 import { OptionButton } from './OptionButton';
@@ -30,6 +31,7 @@ export function QuestionView({
 }: QuestionViewProps): ReactNode {
   const { t } = useTranslation();
   const isAnswered = selectedIndex !== undefined;
+  const hasLongOption = question.options.some((option) => hasLongWord(option.text));
 
   function getOptionTone(optionIndex: number): 'success' | 'danger' | undefined {
     if (isAnswered && optionIndex === question.correctIndex) return 'success';
@@ -44,7 +46,7 @@ export function QuestionView({
         </AppText>
         <QuestionPrompt question={question} onSkipListening={onSkipListening} />
       </Panel>
-      <Grid minCellWidth={question.type === 'meaning' ? 160 : 140} maxColumnCount={2}>
+      <Grid minCellWidth={hasLongOption ? 170 : 140} maxColumnCount={2}>
         {question.options.map((option, optionIndex) => (
           <OptionButton
             key={optionIndex}

@@ -6,8 +6,6 @@ import { CharacterCell } from '@/components/characters/CharacterCell';
 import { SPACING } from '@/constants/layout';
 import type { Kanji } from '@/services/content/schemas';
 
-export const MIN_KANJI_CELL_WIDTH = 64;
-
 /** Cells are keyed by column, so that FlashList can recycle the row without remounting them. */
 export function KanjiCellRow({
   kanjiList,

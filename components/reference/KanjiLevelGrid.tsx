@@ -9,17 +9,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACING } from '@/constants/layout';
-import { useColumnCount } from '@/hooks/useColumnCount';
+import { useKanjiColumnCount } from '@/hooks/useKanjiColumnCount';
 import { useLevelTitle } from '@/hooks/useLevelTitle';
 import { usePalette } from '@/providers/PaletteProvider';
 import { KANJI_SECTION_IDS, type SectionId } from '@/services/content/identifiers';
 import type { Level } from '@/services/content/schemas';
 import { createLevelRows, type KanjiGridRow } from '@/services/reference/kanjiGrid';
 
-import { KanjiCellRow, MIN_KANJI_CELL_WIDTH } from './KanjiCellRow';
+import { KanjiCellRow } from './KanjiCellRow';
 
 const SECTION_INDEX_WIDTH = 48;
-const MAX_LEVEL_SIZE = 10;
 
 function LevelHeading({ level }: { level: Level }): ReactNode {
   const backgroundColor = usePalette().background;
@@ -40,10 +39,7 @@ export function KanjiLevelGrid(): ReactNode {
   const { t } = useTranslation();
   const scrollProps = useScrollProps();
   const listRef = useRef<FlashListRef<KanjiGridRow>>(null);
-  const columnCount = Math.min(
-    MAX_LEVEL_SIZE,
-    useColumnCount(MIN_KANJI_CELL_WIDTH, SPACING.lg + SECTION_INDEX_WIDTH),
-  );
+  const columnCount = useKanjiColumnCount(SPACING.lg + SECTION_INDEX_WIDTH);
   const rows = createLevelRows(columnCount);
 
   function jumpToSection(section: SectionId): void {

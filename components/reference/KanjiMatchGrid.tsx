@@ -9,17 +9,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACING } from '@/constants/layout';
-import { useColumnCount } from '@/hooks/useColumnCount';
+import { useKanjiColumnCount } from '@/hooks/useKanjiColumnCount';
 import type { Kanji } from '@/services/content/schemas';
 import { EMPTY_KANJI_FILTER } from '@/services/reference/kanjiFilter';
 
-import { KanjiCellRow, MIN_KANJI_CELL_WIDTH } from './KanjiCellRow';
+import { KanjiCellRow } from './KanjiCellRow';
 import type { KanjiFilterProps } from './kanjiFilterProps';
 
 export function KanjiMatchGrid({ filter, matches, onFilterChange }: KanjiFilterProps): ReactNode {
   const { t } = useTranslation();
   const scrollProps = useScrollProps();
-  const columnCount = useColumnCount(MIN_KANJI_CELL_WIDTH, 2 * SPACING.lg);
+  const columnCount = useKanjiColumnCount(2 * SPACING.lg);
   const listRef = useRef<FlashListRef<Kanji[]>>(null);
 
   useEffect(() => {
