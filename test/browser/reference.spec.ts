@@ -61,6 +61,14 @@ test.describe('kanji table', () => {
     expect(await cell.boundingBox()).toEqual(expectedBox);
   });
 
+  test('the grid stays virtualized beneath a detail screen', async ({ page }) => {
+    await getCharacterCell(page, '一').tap();
+    await expect(page.getByTestId('character')).toHaveText('一');
+    await waitForStableLayout(page);
+
+    expect(await page.getByTestId('character-cell').count()).toBeLessThan(ALL_KANJI.length / 4);
+  });
+
   test('each section button jumps to the first kanji of its section', async ({ page }) => {
     for (const section of ['n1', 'n3', 'n2', 'n4', 'n5'] as const) {
       await getButton(page, new RegExp(`^Jump to ${section}`, 'i')).tap();

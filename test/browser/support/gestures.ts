@@ -4,6 +4,8 @@ import { range } from 'es-toolkit';
 import type { Point } from '@/services/tracing/geometry';
 
 const SWIPE_STEP_COUNT = 10;
+/** A release with no delay starts a fling, and Chromium consumes the next tap to cancel it. */
+const RELEASE_DELAY_MS = 200;
 
 /** Waits until `target` is stable and receives pointer events, then returns its center. */
 async function getCenter(target: Locator): Promise<Point> {
@@ -18,7 +20,8 @@ export async function dragPointer(page: Page, points: Point[]): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const [index, point] of points.entries()) {
     const type = index === 0 ? 'touchStart' : 'touchMove';
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [point] });
+    const timestamp = (Date.now() - RELEASE_DELAY_MS) / 1000;
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [point], timestamp });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
