@@ -16,21 +16,20 @@ const SEPARATE_WORDS_WEIGHT = 0.9;
 
 /** A synonym of more phrases than this is a topic ("train") rather than a paraphrase ("thanks"). */
 const MAX_PARAPHRASE_ITEM_COUNT = 2;
-const PARAPHRASE_BONUS = 5;
 
-/** Ranks an exact match of a paraphrase above the sentences that only contain the query. */
-function addParaphraseBonus(matches: MatchMap): void {
+/** Ranks an exact match of a paraphrase with an exact kanji meaning, so that it wins the tie. */
+function promoteParaphrases(matches: MatchMap): void {
   const synonymMatches = Array.from(matches.values()).filter(
     ({ entry, score }) => entry.field === 'synonym' && score === BASE_SCORES.synonym.exact,
   );
   if (synonymMatches.length > MAX_PARAPHRASE_ITEM_COUNT) return;
-  for (const match of synonymMatches) match.score += PARAPHRASE_BONUS;
+  for (const match of synonymMatches) match.score = BASE_SCORES.kanji.exact;
 }
 
 export function matchCorpus(corpus: Corpus, query: ParsedQuery, tolerance: Tolerance): MatchMap {
   const allowsTypo = tolerance !== 'strict';
   const matches = matchTerm(corpus, query.wholeTerm, { allowsTypo, requiresWholeWord: false });
-  addParaphraseBonus(matches);
+  promoteParaphrases(matches);
 
   const terms = allowsTypo
     ? query.wordTerms.flatMap((term) => segmentTerm(corpus, term))
