@@ -3,7 +3,7 @@ import type { Language } from '@/services/localization/languages';
 
 import { useColumnCount } from './useColumnCount';
 
-/** In these languages, many kanji meanings have a word of eleven letters or more. */
+/** In these languages, over 5% of kanji meanings have a word of ten letters or more. */
 const LONG_WORD_LANGUAGES: readonly Language[] = ['de', 'es', 'fr', 'id', 'it', 'pt', 'ru'];
 const MIN_CELL_WIDTH = { standard: 64, wide: 80 };
 const MAX_LEVEL_SIZE = 10;

@@ -6,6 +6,14 @@ import { useAppWidth } from '@/hooks/useAppWidth';
 import { useContentText } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
 
+/**
+ * The router hides a covered screen with `display: none`. FlashList would then measure its rows as
+ * zero high, mount them all and lose the scroll offset.
+ */
+const COVERED_SCREEN_CSS = `
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+`;
+
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const width = useAppWidth();
   const outlineColor = usePalette().separator;
@@ -17,6 +25,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
 
   return (
     <GestureHandlerRootView style={[styles.column, { width, outlineColor }]}>
+      <style>{COVERED_SCREEN_CSS}</style>
       {children}
     </GestureHandlerRootView>
   );

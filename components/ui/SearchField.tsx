@@ -11,6 +11,10 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
+const FIELD_HEIGHT = 48;
+/** A placeholder can neither wrap nor scroll. */
+const MAX_PLACEHOLDER_SCALE = 1.3;
+
 export interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'testID'> {
   placeholder: string;
   value: string;
@@ -27,6 +31,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
         {...inputProps}
         aria-label={inputProps.placeholder}
         placeholderTextColor={palette.secondaryText}
+        maxFontSizeMultiplier={inputProps.value === '' ? MAX_PLACEHOLDER_SCALE : undefined}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -62,8 +67,6 @@ export function SearchFieldButton({
     </Touchable>
   );
 }
-
-const FIELD_HEIGHT = 48;
 
 const styles = StyleSheet.create({
   field: {

@@ -21,7 +21,8 @@ export default function AboutScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: t('about.title') }} />
-      <ScrollScreen>
+      {/* The screen has no control, so a keyboard needs the scroll view itself to be focusable. */}
+      <ScrollScreen tabIndex={0}>
         <BrandHeader
           title="Kotoeki"
           subtitle={t('about.version', { version: Constants.expoConfig?.version })}
