@@ -5,7 +5,12 @@ import type { JapaneseFont } from '@/constants/typography';
 import { useSetting } from '@/hooks/useSetting';
 import { getTextLanguageProps } from '@/platform/textLanguage';
 import { parseFurigana } from '@/services/content/furigana';
-import { type Cluster, splitIntoWordGroups } from '@/services/content/lineBreaking';
+import {
+  type Cluster,
+  joinBases,
+  splitIntoWordGroups,
+  type WordGroup,
+} from '@/services/content/lineBreaking';
 
 import { JapaneseText } from './JapaneseText';
 
@@ -53,14 +58,22 @@ function RubyCluster({
 /** Japanese text with its readings above it, or without them when the furigana setting is off. */
 export function RubyText({ markup, pronunciation = '', size, font }: RubyTextProps): ReactNode {
   const [showFurigana] = useSetting('showFurigana');
-  const segments = parseFurigana(markup);
-  const plainText = segments.map((segment) => segment.base).join('');
 
-  if (!showFurigana || plainText === markup) {
+  function renderGroup(group: WordGroup, groupIndex: number): ReactNode {
+    const segments = group.flat();
+    if (!showFurigana || segments.every((segment) => !segment.reading)) {
+      return (
+        <JapaneseText key={groupIndex} size={size} font={font}>
+          {joinBases(segments)}
+        </JapaneseText>
+      );
+    }
     return (
-      <JapaneseText size={size} font={font}>
-        {plainText}
-      </JapaneseText>
+      <View key={groupIndex} style={styles.wrappingRow}>
+        {group.map((cluster, clusterIndex) => (
+          <RubyCluster key={clusterIndex} cluster={cluster} size={size} font={font} />
+        ))}
+      </View>
     );
   }
 
@@ -69,16 +82,10 @@ export function RubyText({ markup, pronunciation = '', size, font }: RubyTextPro
       {...getTextLanguageProps('ja')}
       accessible
       role="group"
-      aria-label={plainText}
+      aria-label={joinBases(parseFurigana(markup))}
       style={styles.wrappingRow}
     >
-      {splitIntoWordGroups(markup, pronunciation).map((group, groupIndex) => (
-        <View key={groupIndex} style={styles.wrappingRow}>
-          {group.map((cluster, clusterIndex) => (
-            <RubyCluster key={clusterIndex} cluster={cluster} size={size} font={font} />
-          ))}
-        </View>
-      ))}
+      {splitIntoWordGroups(markup, pronunciation).map(renderGroup)}
     </View>
   );
 }

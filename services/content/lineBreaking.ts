@@ -14,7 +14,7 @@ const NON_STARTER_PATTERN = /^[、。？！・」ーっゃゅょぁぃぅぇぉ�
 const DEPENDENT_WORD_PATTERN =
   /^([わがおえにでとのもやかねん]|から|まで|だけ|かも|です|でした|します|しました)[、。？！]?$/;
 
-function joinBases(segments: readonly FuriganaSegment[]): string {
+export function joinBases(segments: readonly FuriganaSegment[]): string {
   return segments.map((segment) => segment.base).join('');
 }
 
