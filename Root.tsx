@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useState } from 'react';
 
 import { loadJapaneseFonts } from '@/platform/fonts';
+import { getLaunchLocation } from '@/platform/launchLocation';
 import { isOnline } from '@/platform/network';
 import { deviceStorage } from '@/platform/storage';
 import { AppProviders } from '@/providers/AppProviders';
@@ -23,7 +24,7 @@ export function Root({ billing, rateSource }: ExternalServices): ReactNode {
   });
   return (
     <AppProviders dependencies={dependencies}>
-      <ExpoRoot context={routeContext} />
+      <ExpoRoot context={routeContext} location={getLaunchLocation()} />
     </AppProviders>
   );
 }

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import type { Kana } from '@/services/content/schemas';
 import { getKanaCharts } from '@/services/reference/kanaChart';
 
@@ -15,6 +16,7 @@ export function KanaReference({ script }: { script: Kana['script'] }): ReactNode
   const { t } = useTranslation();
   const [isRomajiVisible, setIsRomajiVisible] = useState(true);
   const [isListenMode, setIsListenMode] = useState(false);
+  const charts = useProgressiveList(getKanaCharts(script), 1);
   return (
     <ScrollScreen>
       <RowGroup>
@@ -29,7 +31,7 @@ export function KanaReference({ script }: { script: Kana['script'] }): ReactNode
           onChange={setIsListenMode}
         />
       </RowGroup>
-      {getKanaCharts(script).map((chart) => (
+      {charts.map((chart) => (
         <Section key={chart.group} title={t(`reference.groups.${chart.group}`)}>
           <KanaTable chart={chart} isRomajiVisible={isRomajiVisible} isListenMode={isListenMode} />
         </Section>

@@ -13,25 +13,35 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SPACING } from '@/constants/layout';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { KANJI_SECTION_IDS, type SectionId } from '@/services/content/identifiers';
 import { getSectionLevels } from '@/services/content/levels';
 import { selectContinueLevel, selectCurrentSection } from '@/store/learningPath';
 import { selectLevelProgress } from '@/store/levelProgress';
 
+const INITIAL_LEVEL_COUNT = 6;
+
+function LevelList({ section }: { section: SectionId }): ReactNode {
+  const levels = getSectionLevels(section);
+  const mountedLevels = useProgressiveList(levels, INITIAL_LEVEL_COUNT);
+  return (
+    <View style={styles.levels}>
+      {mountedLevels.map((level) => (
+        <LevelRow key={level.id} level={level} isLast={level.order === levels.length} />
+      ))}
+    </View>
+  );
+}
+
 function SectionBrowser({ initialSection }: { initialSection: SectionId }): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState(initialSection);
-  const levels = getSectionLevels(section);
   return (
     <View style={styles.group}>
       <SectionPicker value={section} onChange={setSection} />
       <RowGroup>
         <SectionSummary section={section} />
-        <View style={styles.levels}>
-          {levels.map((level) => (
-            <LevelRow key={level.id} level={level} isLast={level.order === levels.length} />
-          ))}
-        </View>
+        <LevelList key={section} section={section} />
       </RowGroup>
       {KANJI_SECTION_IDS.some((kanjiSection) => kanjiSection === section) && (
         <AppText variant="caption" color="secondaryText" centered>
