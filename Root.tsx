@@ -2,7 +2,6 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useState } from 'react';
 
-import { loadJapaneseFonts } from '@/platform/fonts';
 import { getLaunchLocation } from '@/platform/launchLocation';
 import { isOnline } from '@/platform/network';
 import { deviceStorage } from '@/platform/storage';
@@ -12,7 +11,6 @@ import type { AppDependencies, ExternalServices } from '@/store/types';
 const routeContext = require.context('./app');
 
 void preventAutoHideAsync();
-void loadJapaneseFonts();
 
 export function Root({ billing, rateSource }: ExternalServices): ReactNode {
   const [dependencies] = useState<AppDependencies>({

@@ -6,6 +6,8 @@ import { CloseButton } from '@/components/navigation/CloseButton';
 import { STACK_OPTIONS } from '@/components/navigation/stackOptions';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { NoticeToast } from '@/components/shell/NoticeToast';
+import { useForegroundRefresh } from '@/hooks/useForegroundRefresh';
+import { loadJapaneseFonts } from '@/platform/fonts';
 import { useNavigationTheme } from '@/providers/PaletteProvider';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/shell/RecoveryScreen';
@@ -14,7 +16,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
   const navigationTheme = useNavigationTheme();
-  useEffect(hideSplashScreen, []);
+  useForegroundRefresh();
+  useEffect(() => {
+    hideSplashScreen();
+    void loadJapaneseFonts();
+  }, []);
 
   return (
     <ThemeProvider value={navigationTheme}>

@@ -1,9 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { type ReactNode, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { createAppStore } from '@/store/createAppStore';
-import { refreshExternalData } from '@/store/refresh';
 import type { AppDependencies } from '@/store/types';
 
 import { createRequiredContext } from './createRequiredContext';
@@ -23,15 +21,6 @@ export function DependenciesProvider({
   children,
 }: DependenciesProviderProps): ReactNode {
   const [store] = useState(() => createAppStore(dependencies));
-
-  useEffect(() => {
-    void store.dispatch(refreshExternalData());
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void store.dispatch(refreshExternalData());
-    });
-    return () => subscription.remove();
-  }, [store]);
-
   return (
     <DependenciesContext value={dependencies}>
       <Provider store={store}>{children}</Provider>

@@ -1,9 +1,9 @@
-import { useLocales } from 'expo-localization';
 import type { i18n } from 'i18next';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useDeviceLanguageTags } from '@/hooks/useDeviceLanguageTags';
 import { useSetting } from '@/hooks/useSetting';
 import { createI18n } from '@/platform/i18n';
 import { type ContentText, createContentText } from '@/services/localization/contentText';
@@ -31,7 +31,7 @@ async function loadTranslations(language: Language): Promise<Translations> {
 /** Renders nothing until the first language has loaded. The splash screen covers that time. */
 export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
   const [selectedLanguage] = useSetting('uiLang');
-  const deviceLanguageTags = useLocales().map((locale) => locale.languageTag);
+  const deviceLanguageTags = useDeviceLanguageTags();
   const language = selectedLanguage ?? resolveLanguage(deviceLanguageTags);
   const translations = useAsyncValue(loadTranslations, language);
   if (!translations) return null;

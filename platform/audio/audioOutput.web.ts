@@ -1,8 +1,12 @@
+import { noop } from 'es-toolkit/function';
 import { Asset } from 'expo-asset';
 
 import type { AudioOutput, ClipListener } from '@/services/audio/clipPlayer';
 
-import { getClipAsset } from './clipAssets';
+/** The URLs of all clips add 0.4 MB to the web bundle, so they load at the first touch. */
+function loadClipAssets(): Promise<typeof import('./clipAssets')> {
+  return import('./clipAssets');
+}
 
 /** expo-audio's browser player leaves the rejection of an interrupted `play()` unhandled. */
 export function createAudioOutput(): AudioOutput {
@@ -12,12 +16,19 @@ export function createAudioOutput(): AudioOutput {
   element.ontimeupdate = () => activeListener?.onProgress();
   element.onended = () => activeListener?.onFinish();
   element.onerror = () => activeListener?.onError();
+  window.addEventListener('pointerdown', () => loadClipAssets().catch(noop), { once: true });
+
+  async function startClip(clipPath: string, listener: ClipListener): Promise<void> {
+    const { getClipAsset } = await loadClipAssets();
+    if (activeListener !== listener) return;
+    element.src = Asset.fromModule(getClipAsset(clipPath)).uri;
+    await element.play();
+  }
 
   return {
     play: (clipPath, listener) => {
       activeListener = listener;
-      element.src = Asset.fromModule(getClipAsset(clipPath)).uri;
-      element.play().catch(() => {
+      startClip(clipPath, listener).catch(() => {
         if (activeListener === listener) listener.onError();
       });
     },
