@@ -1,7 +1,9 @@
 import { screen } from 'expo-router/testing-library';
-import { Text } from 'react-native';
 
+import { RateStatus } from '@/components/converter/RateStatus';
 import { pressControl, renderApp } from '@/test/support/renderApp';
+
+jest.mock('@/components/converter/RateStatus', () => ({ RateStatus: jest.fn() }));
 
 test.each([
   '/unknown',
@@ -22,18 +24,26 @@ test('a device with no Japanese voice shows no speech buttons', async () => {
   expect(screen.queryByRole('button', { name: 'Play: エキ' })).toBeNull();
 });
 
-test('the recovery screen retries after a render error', async () => {
-  const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-  let shouldThrow = true;
-  function UnstableScreen() {
-    if (shouldThrow) throw new Error('Render failed');
-    return <Text>Recovered</Text>;
-  }
-  await renderApp('/unstable', { routeOverrides: { unstable: UnstableScreen } });
+describe('a render error', () => {
+  let consoleErrorSpy;
 
-  shouldThrow = false;
-  await pressControl('Try again');
+  beforeEach(async () => {
+    consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+    RateStatus.mockImplementation(() => {
+      throw new Error('Render failed');
+    });
+    await renderApp('/converter');
+    RateStatus.mockImplementation(() => null);
+  });
 
-  expect(screen.queryByText('Something went wrong')).toBeNull();
-  consoleErrorSpy.mockRestore();
+  afterEach(() => consoleErrorSpy.mockRestore());
+
+  test('shows the recovery screen', () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('is recovered from with Try again', async () => {
+    await pressControl('Try again');
+    expect(screen.queryByText('Something went wrong')).toBeNull();
+  });
 });

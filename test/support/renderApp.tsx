@@ -11,21 +11,13 @@ export async function flushUpdates(elapsedMs = 50) {
 }
 
 /** Renders the real routes at `initialUrl` with fakes handed in, and returns the fakes. */
-export async function renderApp(
-  initialUrl,
-  { storedState = {}, routeOverrides = {}, ...overrides } = {},
-) {
+export async function renderApp(initialUrl, { storedState = {}, ...overrides } = {}) {
   const storage = createFakeStorage(encodeStoredValues(storedState));
   const dependencies = createFakeDependencies({ storage, ...overrides });
-  renderRouter(
-    { appDir: './app', overrides: routeOverrides },
-    {
-      initialUrl,
-      wrapper: ({ children }) => (
-        <AppProviders dependencies={dependencies}>{children}</AppProviders>
-      ),
-    },
-  );
+  renderRouter('./app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
+  });
   await flushUpdates();
   await flushUpdates();
   return dependencies;
