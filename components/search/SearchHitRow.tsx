@@ -3,25 +3,30 @@ import type { ReactNode } from 'react';
 import { CharacterRow } from '@/components/characters/CharacterRow';
 import { PhraseRow } from '@/components/phrases/PhraseRow';
 import { AppText } from '@/components/ui/AppText';
-import { JapaneseText } from '@/components/ui/JapaneseText';
+import { MixedText } from '@/components/ui/MixedText';
+import { useContentText } from '@/providers/LanguageProvider';
 import { getItem } from '@/services/content/learningItems';
 import { getPhrase } from '@/services/content/phrases';
 import { LANGUAGE_ENDONYMS } from '@/services/localization/languages';
 import type { SearchHit } from '@/services/search/types';
 
-function MatchedText({ matchedText, matchedLanguage }: SearchHit): ReactNode {
-  if (!matchedText || !matchedLanguage) return null;
-  if (matchedLanguage === 'ja') {
-    return (
-      <JapaneseText size={13} color="accent">
-        {matchedText}
-      </JapaneseText>
-    );
-  }
+function MatchedText({ exampleWord, matchedText, matchedLanguage }: SearchHit): ReactNode {
+  const { getWordMeaning } = useContentText();
   return (
-    <AppText variant="caption" color="accent" language={matchedLanguage}>
-      {`${LANGUAGE_ENDONYMS[matchedLanguage]}: ${matchedText}`}
-    </AppText>
+    <>
+      {exampleWord && (
+        <MixedText
+          variant="caption"
+          color="accent"
+          markup={`<ja>${exampleWord}</ja> · ${getWordMeaning(exampleWord)}`}
+        />
+      )}
+      {matchedLanguage && (
+        <AppText variant="caption" color="accent" language={matchedLanguage}>
+          {`${LANGUAGE_ENDONYMS[matchedLanguage]}: ${matchedText}`}
+        </AppText>
+      )}
+    </>
   );
 }
 

@@ -12,11 +12,10 @@ function createHit(
   { entry, notation }: Match,
   language: Language,
 ): SearchHit {
-  const matchedLanguage = notation === 'romaji' ? 'ja' : notation;
-  const isRowLanguage = matchedLanguage === language || matchedLanguage === 'ja';
-  if (isRowLanguage && entry.field !== 'example') return { kind, id };
-  const matchedText = entry.displayText ?? entry.text.replace(NUMBER_PLACEHOLDER, '…');
-  return { kind, id, matchedText, matchedLanguage };
+  const hit = { kind, id, exampleWord: entry.exampleWord };
+  if (notation === language || notation === 'ja' || notation === 'romaji') return hit;
+  const matchedText = entry.text.replace(NUMBER_PLACEHOLDER, '…');
+  return { ...hit, matchedText, matchedLanguage: notation };
 }
 
 export function createKanjiHit(match: Match, language: Language): SearchHit {

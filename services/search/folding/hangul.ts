@@ -15,6 +15,8 @@ function createKeyEntries(firstCodePoint: number, keyList: string): [string, str
 const KEYS_BY_JAMO = new Map([
   ...createKeyEntries(0x11a8, FINAL_CONSONANT_KEYS),
   ...createKeyEntries(0x116a, VOWEL_KEYS),
+  // ㅖ is Shift+ㅔ, and the ending 예요 is commonly typed as 에요.
+  ...createKeyEntries(0x1168, 'ㅔ'),
 ]);
 
 /**
@@ -22,5 +24,5 @@ const KEYS_BY_JAMO = new Map([
  * (호, 화, 홪, 화자) is a prefix of the finished word (화장실).
  */
 export function foldHangul(text: string): string {
-  return text.replace(/[\u116a-\u1174\u11a8-\u11c2]/g, (jamo) => KEYS_BY_JAMO.get(jamo) ?? jamo);
+  return text.replace(/[\u1168\u116a-\u1174\u11a8-\u11c2]/g, (jamo) => KEYS_BY_JAMO.get(jamo) ?? jamo);
 }

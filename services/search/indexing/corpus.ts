@@ -14,8 +14,8 @@ export interface Entry {
   itemIndex: number;
   field: Field;
   text: string;
-  /** Displayed instead of `text`: the written form of an example word whose reading is `text`. */
-  displayText?: string;
+  /** The example word whose spelling, reading or meaning is `text`. */
+  exampleWord?: string;
 }
 
 /**

@@ -12,7 +12,7 @@ function createReadingEntries(convertKana: (kana: string) => string): Entry[] {
     });
     kanji.examples.forEach((word) => {
       const text = convertKana(getWord(word).reading);
-      entries.push({ itemIndex, field: 'example', text, displayText: word });
+      entries.push({ itemIndex, field: 'example', text, exampleWord: word });
     });
   });
   return entries;
@@ -22,7 +22,9 @@ export function createJapaneseKanjiEntries(): Entry[] {
   const entries = createReadingEntries((kana) => kana);
   ALL_KANJI.forEach((kanji, itemIndex) => {
     entries.push({ itemIndex, field: 'kanji', text: kanji.char });
-    kanji.examples.forEach((text) => entries.push({ itemIndex, field: 'example', text }));
+    kanji.examples.forEach((text) =>
+      entries.push({ itemIndex, field: 'example', text, exampleWord: text }),
+    );
   });
   return entries;
 }
@@ -37,7 +39,7 @@ export function createTranslatedKanjiEntries(locale: ContentLocale): Entry[] {
     locale.kanji[kanji.id]?.forEach((text) => entries.push({ itemIndex, field: 'kanji', text }));
     kanji.examples.forEach((word) => {
       const text = locale.words[word];
-      if (text) entries.push({ itemIndex, field: 'example', text });
+      if (text) entries.push({ itemIndex, field: 'example', text, exampleWord: word });
     });
   });
   return entries;

@@ -16,7 +16,7 @@ export interface QueryVariant extends ParsedQuery {
 }
 
 export interface QueryVariants {
-  /** The query as typed, and with a placeholder for its number. */
+  /** The query as typed, with a placeholder for its number, and without Korean particles. */
   literal: readonly QueryVariant[];
   /** The query with its half-composed last character completed or removed. */
   completed: readonly QueryVariant[];
@@ -25,8 +25,12 @@ export interface QueryVariants {
 }
 
 const COMPLETION_WEIGHT = 0.95;
+const STEM_WEIGHT = 0.8;
 const TRUNCATION_WEIGHT = 0.8;
 const TRANSLITERATION_WEIGHT = 0.9;
+
+/** A subject, topic or object particle at the end of a Korean word. */
+const KOREAN_PARTICLE = /([가-힣])[이가은는을를](?= |$)/g;
 
 /** Removes the keys that type Vietnamese accents in Telex: "nhaf veej sinh". */
 const TELEX_RULES: readonly ReplacementRule[] = [
@@ -55,6 +59,7 @@ export function createQueryVariants(query: string, language: Language): QueryVar
       { ...typedQuery, weight: 1 },
       // A placeholder alone would match every number phrase, whatever its range.
       ...(template === NUMBER_PLACEHOLDER ? [] : createVariant(template, 1)),
+      ...createVariant(query.replace(KOREAN_PARTICLE, '$1'), STEM_WEIGHT, 'ko'),
     ],
     completed: [
       ...getJapaneseCompletions(query).flatMap((text) =>

@@ -85,12 +85,14 @@ describe('matchedText', () => {
     },
   );
 
-  test.each(['新幹線', 'しんかんせん', 'shinkansen'])('is the example word for %s', (query) => {
-    expect(searchHits(query)).toContainEqual({
-      kind: 'kanji',
-      id: '幹',
-      matchedText: '新幹線',
-      matchedLanguage: 'ja',
-    });
-  });
+  test.each(['新幹線', 'しんかんせん', 'shinkansen', 'bullet train'])(
+    'is absent beside the example word for %s',
+    (query) => {
+      expect(searchHits(query)).toContainEqual({
+        kind: 'kanji',
+        id: '幹',
+        exampleWord: '新幹線',
+      });
+    },
+  );
 });
