@@ -48,6 +48,7 @@ const PARTICLE_SPELLINGS: Record<string, string> = {
 /** Maps Hepburn spellings to the keyboard spellings that wanakana converts. */
 const KEYBOARD_SPELLINGS: Record<string, string> = {
   ā: 'a-',
+  ī: 'i-',
   ii: 'i-',
   ū: 'u-',
   ē: 'e-',
@@ -266,6 +267,15 @@ describe('Japanese text fields', () => {
     expect(phrases.map((phrase) => convertRomajiToPronunciation(phrase.romaji))).toEqual(
       phrases.map((phrase) => phrase.pronunciation),
     );
+  });
+
+  it('write a long i in katakana with a macron', () => {
+    expect(
+      findPhraseIds(
+        ({ japanese, romaji }) =>
+          /[ィキギシジチニヒビピミリ]ー/.test(japanese) && !romaji.includes('ī'),
+      ),
+    ).toEqual([]);
   });
 
   it('have romaji that starts with a capital letter', () => {
