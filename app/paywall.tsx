@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { closeScreen } from '@/components/navigation/routes';
@@ -9,14 +10,22 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDependencies } from '@/providers/DependenciesProvider';
 import { selectEntitlement } from '@/store/entitlement';
+import { selectLockedPath, setLockedPath } from '@/store/paywall';
 
 function PaywallActions(): ReactNode {
   const { t } = useTranslation();
   const { billing } = useDependencies();
   const { pro, source } = useAppSelector(selectEntitlement);
+  const lockedPath = useAppSelector(selectLockedPath);
+
+  function continueToContent(): void {
+    closeScreen();
+    if (lockedPath) router.navigate(lockedPath);
+  }
+
   if (pro) {
     return (
       <>
@@ -25,7 +34,7 @@ function PaywallActions(): ReactNode {
           tone="success"
           message={t(source === 'family' ? 'paywall.ownedByFamily' : 'paywall.owned')}
         />
-        <Button label={t('common.continue')} onPress={closeScreen} />
+        <Button label={t('common.continue')} onPress={continueToContent} />
       </>
     );
   }
@@ -38,6 +47,13 @@ function PaywallActions(): ReactNode {
 
 export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    return () => {
+      dispatch(setLockedPath(undefined));
+    };
+  }, [dispatch]);
+
   return (
     <>
       <ScrollScreen>

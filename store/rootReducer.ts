@@ -7,6 +7,7 @@ import { installationSlice } from './installation';
 import { itemStatsSlice } from './itemStats';
 import { levelProgressSlice } from './levelProgress';
 import { noticeSlice } from './notice';
+import { paywallSlice } from './paywall';
 import { purchasesSlice } from './purchases';
 import { ratesSlice } from './rates';
 import { settingsSlice } from './settings';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   itemStatsSlice,
   levelProgressSlice,
   noticeSlice,
+  paywallSlice,
   purchasesSlice,
   ratesSlice,
   settingsSlice,

@@ -34,6 +34,21 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('Continue after a purchase opens the linked content', async () => {
+  await renderApp(`/phrase/${proPhraseId}`);
+  await pressControl('Buy for $9.99');
+  await pressControl('Continue');
+  expect(screen).toHavePathname(`/phrase/${proPhraseId}`);
+});
+
+test('Continue after a purchase opens the tapped content', async () => {
+  await renderApp('/learn');
+  await pressControl('Exam');
+  await pressControl('Buy for $9.99');
+  await pressControl('Continue');
+  expect(screen).toHavePathname('/learn/exam/hiragana');
+});
+
 test('an approval unlocks Pro while the Paywall is open', async () => {
   const { billing } = await renderApp('/paywall');
   billing.buy.mockResolvedValue('pending');
