@@ -8,15 +8,17 @@ import { AppText } from '@/components/ui/AppText';
 import { JapaneseText } from '@/components/ui/JapaneseText';
 import { SPACING } from '@/constants/layout';
 import { useItemGlosses } from '@/hooks/useItemGlosses';
+import { useContentText } from '@/providers/LanguageProvider';
 import { getKanaClipId } from '@/services/content/clips';
 import { isKanji } from '@/services/content/learningItems';
 import { getMainReadings, romanizeReading } from '@/services/content/readings';
 import type { LearningItem } from '@/services/content/schemas';
+import { formatList } from '@/services/localization/formatting';
 import { hasLongWord } from '@/services/localization/wordLength';
 
 export function CharacterHeading({ item }: { item: LearningItem }): ReactNode {
   const { t } = useTranslation();
-  const glossText = useItemGlosses(item).join(', ');
+  const glossText = formatList(useItemGlosses(item), useContentText().language);
   const meaningVariant = hasLongWord(glossText) ? 'headline' : 'subtitle';
   return (
     <View style={styles.heading}>

@@ -10,9 +10,11 @@ import { rowStyles } from '@/components/ui/rowStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { useItemGlosses } from '@/hooks/useItemGlosses';
 import { useProGate } from '@/hooks/useProGate';
+import { useContentText } from '@/providers/LanguageProvider';
 import { isKanji } from '@/services/content/learningItems';
 import { formatReading, getMainReadings } from '@/services/content/readings';
 import type { LearningItem } from '@/services/content/schemas';
+import { formatList } from '@/services/localization/formatting';
 
 interface CharacterRowProps {
   item: LearningItem;
@@ -24,7 +26,7 @@ interface CharacterRowProps {
 export function CharacterRow({ item, testID, children }: CharacterRowProps): ReactNode {
   const { t } = useTranslation();
   const { isLocked, openRoute } = useProGate(item);
-  const glosses = useItemGlosses(item);
+  const glossText = formatList(useItemGlosses(item), useContentText().language);
   const textColor = isLocked ? 'secondaryText' : 'text';
   return (
     <Touchable
@@ -38,7 +40,7 @@ export function CharacterRow({ item, testID, children }: CharacterRowProps): Rea
       </JapaneseText>
       <View style={rowStyles.body}>
         <AppText variant="headline" color={textColor}>
-          {glosses.join(', ')}
+          {glossText}
         </AppText>
         {isKanji(item) && (
           <JapaneseText size={15} color="secondaryText">

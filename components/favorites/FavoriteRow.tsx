@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -26,11 +26,14 @@ export function FavoriteRow({ favorite, isEditing }: FavoriteRowProps): ReactNod
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const palette = usePalette();
+  const [isSwiped, setIsSwiped] = useState(false);
   const handleRemove = (): void => void dispatch(removeFavorite(favorite));
 
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <Touchable
           onPress={handleRemove}
@@ -53,7 +56,7 @@ export function FavoriteRow({ favorite, isEditing }: FavoriteRowProps): ReactNod
             style={styles.removeButton}
           />
         )}
-        <View style={styles.content}>
+        <View style={[styles.content, isSwiped && styles.passive]}>
           {favorite.itemType === 'phrase' ? (
             <PhraseRow phrase={getPhrase(favorite.itemId)} />
           ) : (
@@ -68,6 +71,7 @@ export function FavoriteRow({ favorite, isEditing }: FavoriteRowProps): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1 },
+  passive: { pointerEvents: 'none' },
   removeButton: { marginLeft: SPACING.sm, marginRight: -SPACING.sm },
   swipeAction: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
 });

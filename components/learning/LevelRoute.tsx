@@ -22,13 +22,7 @@ export function LevelRoute({ levelId, screen: Screen }: LevelRouteProps): ReactN
   const status = useAppSelector((state) => level && selectLevelStatus(state, level));
   if (!level) return <NotFound />;
   if (status === 'unreached') {
-    return (
-      <PrerequisiteNotice
-        section={level.section}
-        title={t('learn.unreachedTitle')}
-        message={t('learn.unreached', { number: level.order - 1 })}
-      />
-    );
+    return <PrerequisiteNotice section={level.section} title={t('learn.unreachedTitle')} />;
   }
   return (
     <ProGuard content={level}>

@@ -12,7 +12,8 @@ import { selectLevelProgress } from '@/store/levelProgress';
 interface PrerequisiteNoticeProps {
   section: SectionId;
   title: string;
-  message: string;
+  /** Defaults to naming the open level. */
+  message?: string;
 }
 
 /** Explains that a level must be completed first, and links to the section's open level. */
@@ -29,7 +30,12 @@ export function PrerequisiteNotice({
   };
   return (
     <ScrollScreen>
-      <EmptyState icon="transport" title={title} message={message} action={action} />
+      <EmptyState
+        icon="transport"
+        title={title}
+        message={message ?? t('learn.unreached', { number: openLevel?.order })}
+        action={action}
+      />
     </ScrollScreen>
   );
 }

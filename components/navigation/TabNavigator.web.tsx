@@ -14,6 +14,7 @@ export function TabNavigator(): ReactNode {
   const palette = usePalette();
   return (
     <Tabs
+      backBehavior="fullHistory"
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useRouterHandledBack } from '@/hooks/useRouterHandledBack';
 
 /** While `isActive`, asks before the header, a swipe or Android's back button closes the screen. */
 export function LeaveGuard({ isActive }: { isActive: boolean }): ReactNode {
@@ -11,6 +12,7 @@ export function LeaveGuard({ isActive }: { isActive: boolean }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  useRouterHandledBack(isActive);
 
   if (!blockedAction) return null;
   return (

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Grid } from '@/components/ui/Grid';
@@ -30,6 +30,7 @@ export function QuestionView({
   onSkipListening,
 }: QuestionViewProps): ReactNode {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
   const isAnswered = selectedIndex !== undefined;
   const hasLongOption = question.options.some((option) => hasLongWord(option.text));
 
@@ -38,13 +39,27 @@ export function QuestionView({
     return optionIndex === selectedIndex ? 'danger' : undefined;
   }
 
+  // Feedback shortens the scroll view, which on a small phone would hide the marked options.
+  function scrollForFeedback(): void {
+    if (isAnswered) scrollViewRef.current?.scrollToEnd({ animated: false });
+    else scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
-    <ScrollScreen isRefreshable={false} contentContainerStyle={styles.content}>
+    <ScrollScreen
+      ref={scrollViewRef}
+      onLayout={scrollForFeedback}
+      isRefreshable={false}
+      contentContainerStyle={styles.content}
+    >
       <Panel style={styles.prompt}>
         <AppText role="heading" color="secondaryText" centered>
           {t(`quiz.instructions.${question.type}`)}
         </AppText>
-        <QuestionPrompt question={question} onSkipListening={onSkipListening} />
+        <QuestionPrompt
+          question={question}
+          onSkipListening={isAnswered ? undefined : onSkipListening}
+        />
       </Panel>
       <Grid minCellWidth={hasLongOption ? 170 : 140} maxColumnCount={2}>
         {question.options.map((option, optionIndex) => (

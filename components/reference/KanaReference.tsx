@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MasteryLegend } from '@/components/characters/MasteryBar';
@@ -10,30 +10,34 @@ import { useProgressiveList } from '@/hooks/useProgressiveList';
 import type { Kana } from '@/services/content/schemas';
 import { getKanaCharts } from '@/services/reference/kanaChart';
 
-import { KanaTable } from './KanaTable';
+import { KanaTable, type TableOptions } from './KanaTable';
 
-export function KanaReference({ script }: { script: Kana['script'] }): ReactNode {
+interface KanaReferenceProps {
+  script: Kana['script'];
+  options: TableOptions;
+  onOptionsChange: (options: TableOptions) => void;
+}
+
+export function KanaReference({ script, options, onOptionsChange }: KanaReferenceProps): ReactNode {
   const { t } = useTranslation();
-  const [isRomajiVisible, setIsRomajiVisible] = useState(true);
-  const [isListenMode, setIsListenMode] = useState(false);
   const charts = useProgressiveList(getKanaCharts(script), 1);
   return (
     <ScrollScreen>
       <RowGroup>
         <SwitchRow
           title={t('reference.showRomaji')}
-          value={isRomajiVisible}
-          onChange={setIsRomajiVisible}
+          value={options.isRomajiVisible}
+          onChange={(isRomajiVisible) => onOptionsChange({ ...options, isRomajiVisible })}
         />
         <SwitchRow
           title={t('reference.listenMode')}
-          value={isListenMode}
-          onChange={setIsListenMode}
+          value={options.isListenMode}
+          onChange={(isListenMode) => onOptionsChange({ ...options, isListenMode })}
         />
       </RowGroup>
       {charts.map((chart) => (
         <Section key={chart.group} title={t(`reference.groups.${chart.group}`)}>
-          <KanaTable chart={chart} isRomajiVisible={isRomajiVisible} isListenMode={isListenMode} />
+          <KanaTable chart={chart} {...options} />
         </Section>
       ))}
       <MasteryLegend />

@@ -9,7 +9,7 @@ import { getKanaClipId } from '@/services/content/clips';
 import type { Kana } from '@/services/content/schemas';
 import type { KanaChart } from '@/services/reference/kanaChart';
 
-interface TableOptions {
+export interface TableOptions {
   isRomajiVisible: boolean;
   isListenMode: boolean;
 }

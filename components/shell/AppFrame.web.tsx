@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,10 +9,12 @@ import { usePalette } from '@/providers/PaletteProvider';
 
 /**
  * The router hides a covered screen with `display: none`. FlashList would then measure its rows as
- * zero high, mount them all and lose the scroll offset.
+ * zero high, mount them all and lose the scroll offset. A covered tab is only stacked lower, which
+ * would leave its controls in the keyboard's focus order.
  */
 const COVERED_SCREEN_CSS = `
   [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+  [aria-hidden='true'][style*='z-index: -1'], [style*='z-index: -1'] > [aria-hidden='true'] { visibility: hidden; }
 `;
 
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
@@ -22,6 +25,13 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     document.documentElement.lang = language;
   }, [language]);
+
+  // The router's first history entry has no route keys, so Back to it would remount its screen.
+  // Any state update replaces that entry with a complete one.
+  useEffect(() => {
+    const timer = setTimeout(() => router.setParams({}));
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <GestureHandlerRootView style={[styles.column, { width, outlineColor }]}>

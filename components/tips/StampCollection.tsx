@@ -17,10 +17,7 @@ export function StampCollection(): ReactNode {
   const stamps = useAppSelector(selectStamps);
   const collectedCount = ALL_TIPS.filter((tip) => tip.stampId in stamps).length;
   return (
-    <Section
-      title={t('tips.collection')}
-      detail={t('common.position', { current: collectedCount, total: ALL_TIPS.length })}
-    >
+    <Section title={t('tips.collection')} detail={`${collectedCount} / ${ALL_TIPS.length}`}>
       {collectedCount < ALL_TIPS.length && (
         <AppText variant="caption" color="secondaryText" style={styles.hint}>
           {t('tips.collectionHint')}

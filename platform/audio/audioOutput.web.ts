@@ -28,8 +28,11 @@ export function createAudioOutput(): AudioOutput {
   return {
     play: (clipPath, listener) => {
       activeListener = listener;
-      startClip(clipPath, listener).catch(() => {
-        if (activeListener === listener) listener.onError();
+      startClip(clipPath, listener).catch((error: Error) => {
+        if (activeListener !== listener) return;
+        // A browser blocks autoplay before the first touch. The clip itself is available.
+        if (error.name === 'NotAllowedError') listener.onFinish();
+        else listener.onError();
       });
     },
     stop: () => {

@@ -31,3 +31,7 @@ export function formatDateTime(date: Date, language: Language): string {
   const options = { ...DATE_OPTIONS, hour: 'numeric', minute: '2-digit' } as const;
   return intlFormat(date, options, { locale: language });
 }
+
+export function formatList(texts: readonly string[], language: Language): string {
+  return texts.join(language.startsWith('zh') ? '、' : ', ');
+}

@@ -2,7 +2,7 @@ import { createFavoritesState } from '@/test/support/storedValues';
 
 import { getButton, getHeading, getVisibleByTestId, getVisibleText, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { swipeElement } from './support/gestures';
+import { dragPointer, swipeElement } from './support/gestures';
 
 const DETAIL_SCREENS = [
   { path: '/phrase/hello', japanese: 'こんにちは。' },
@@ -25,6 +25,18 @@ test('a swipe reveals Remove, which removes the favorite', async ({ page }) => {
   await openApp(page, '/phrases/favorites', createFavoritesState(['phrase:hello']));
   await swipeElement(getVisibleText(page, 'Hello.'), { x: -150, y: 0 });
   await getButton(page, 'Remove').tap();
+
+  await expect(getHeading(page, 'No favorites yet')).toBeVisible();
+});
+
+test('a mouse drag reveals Remove without opening the favorite', async ({ page }) => {
+  await openApp(page, '/phrases/favorites', createFavoritesState(['phrase:hello']));
+  const { y } = await getVisibleText(page, 'Hello.').boundingBox();
+  await dragPointer(
+    page,
+    [260, 240, 200, 160, 120].map((x) => ({ x, y })),
+  );
+  await getButton(page, 'Remove').click();
 
   await expect(getHeading(page, 'No favorites yet')).toBeVisible();
 });

@@ -86,7 +86,8 @@ test.describe('quiz', () => {
 
   test('the browser back button also asks first', async ({ page }) => {
     await answerQuestion(page, true);
-    await page.goBack();
+    // page.goBack() would wait for the navigation that the quiz blocks.
+    await page.evaluate(() => history.back());
 
     await expect(getHeading(page, 'Leave before the end?')).toBeVisible();
   });

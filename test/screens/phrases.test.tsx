@@ -80,6 +80,12 @@ test('a player error shows "Audio unavailable"', async () => {
   expect(screen.getByText('Audio unavailable')).toBeOnTheScreen();
 });
 
+test('Close dismisses the details sheet', async () => {
+  await renderApp('/phrase/hello');
+  await pressControl('Close');
+  expect(screen).toHavePathname('/phrases');
+});
+
 test('the ambulance button dials 119', async () => {
   const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp('/phrases/category/emergencies');

@@ -14,6 +14,7 @@ const TABLES = ['hiragana', 'katakana', 'kanji'] as const;
 export default function ReferenceScreen(): ReactNode {
   const { t } = useTranslation();
   const [table, setTable] = useState<(typeof TABLES)[number]>('hiragana');
+  const [kanaOptions, setKanaOptions] = useState({ isRomajiVisible: true, isListenMode: false });
   const [kanjiFilter, setKanjiFilter] = useState(EMPTY_KANJI_FILTER);
   return (
     <>
@@ -32,7 +33,7 @@ export default function ReferenceScreen(): ReactNode {
       {table === 'kanji' ? (
         <KanjiReference filter={kanjiFilter} onFilterChange={setKanjiFilter} />
       ) : (
-        <KanaReference script={table} />
+        <KanaReference script={table} options={kanaOptions} onOptionsChange={setKanaOptions} />
       )}
     </>
   );
