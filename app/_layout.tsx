@@ -6,6 +6,7 @@ import { CloseButton } from '@/components/navigation/CloseButton';
 import { STACK_OPTIONS } from '@/components/navigation/stackOptions';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { NoticeToast } from '@/components/shell/NoticeToast';
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useForegroundRefresh } from '@/hooks/useForegroundRefresh';
 import { loadJapaneseFonts } from '@/platform/fonts';
 import { useNavigationTheme } from '@/providers/PaletteProvider';
@@ -17,9 +18,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout(): ReactNode {
   const navigationTheme = useNavigationTheme();
   useForegroundRefresh();
+  useAfterFirstPaint(loadJapaneseFonts);
   useEffect(() => {
     hideSplashScreen();
-    void loadJapaneseFonts();
   }, []);
 
   return (

@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useAfterFirstPaint } from '@/hooks/useAfterFirstPaint';
 import { useAppWidth } from '@/hooks/useAppWidth';
 import { useContentText } from '@/providers/LanguageProvider';
 import { usePalette } from '@/providers/PaletteProvider';
@@ -28,10 +29,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
 
   // The router's first history entry has no route keys, so Back to it would remount its screen.
   // Any state update replaces that entry with a complete one.
-  useEffect(() => {
-    const timer = setTimeout(() => router.setParams({}));
-    return () => clearTimeout(timer);
-  }, []);
+  useAfterFirstPaint(() => router.setParams({}));
 
   return (
     <GestureHandlerRootView style={[styles.column, { width, outlineColor }]}>

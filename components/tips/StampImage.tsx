@@ -2,18 +2,21 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import stampArtData from '@/assets/stamps/art.json';
 import { BOLD_SVG_FONT } from '@/components/ui/svgFont';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { usePalette } from '@/providers/PaletteProvider';
 import type { StampArt } from '@/services/content/schemas';
 import { getStamp } from '@/services/content/tips';
 
-const STAMP_ART: Record<string, StampArt> = stampArtData;
+async function loadStampArt(stampId: string): Promise<StampArt | undefined> {
+  const artById: Record<string, StampArt> = (await import('@/assets/stamps/art.json')).default;
+  return artById[stampId];
+}
 
 /** Decorative: the station's translated name is always printed beside it. */
 export function StampImage({ stampId, size }: { stampId: string; size: number }): ReactNode {
   const color = usePalette().vermilion;
-  const art = STAMP_ART[stampId];
+  const art = useAsyncValue(loadStampArt, stampId);
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 120 120">

@@ -16,7 +16,7 @@ export const categorySchema = z.strictObject({
   icon: z.enum(CATEGORY_IDS),
 });
 
-export const numberSlotSchema = z.strictObject({
+const numberSlotSchema = z.strictObject({
   min: count,
   max: count,
   step: count,

@@ -24,5 +24,8 @@ const KEYS_BY_JAMO = new Map([
  * (호, 화, 홪, 화자) is a prefix of the finished word (화장실).
  */
 export function foldHangul(text: string): string {
-  return text.replace(/[\u1168\u116a-\u1174\u11a8-\u11c2]/g, (jamo) => KEYS_BY_JAMO.get(jamo) ?? jamo);
+  return text.replace(
+    /[\u1168\u116a-\u1174\u11a8-\u11c2]/g,
+    (jamo) => KEYS_BY_JAMO.get(jamo) ?? jamo,
+  );
 }

@@ -4,7 +4,7 @@ import { foldNotation, type Notation } from '../folding/notations';
 /** Replaces `{{number}}` in entries and the number in a query. A private-use code point. */
 export const NUMBER_PLACEHOLDER = '\ue000';
 
-export const ENTRY_SEPARATOR = '\n';
+const ENTRY_SEPARATOR = '\n';
 
 export type Field = 'phrase' | 'synonym' | 'kanji' | 'reading' | 'example';
 
