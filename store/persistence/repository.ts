@@ -6,7 +6,7 @@ import { type Entries, getStorageKey, type KeyValueStorage, type StoredKind } fr
 export interface Repository {
   /** Every valid entry that was in storage when the repository was opened. */
   initialEntries: Entries;
-  /** Writes the keys whose entries changed since the last successful call. Throws on failure. */
+  /** Writes each key whose entries changed since it was last written. Throws on failure. */
   saveEntries: (entries: Entries) => void;
 }
 
@@ -32,13 +32,15 @@ export function openRepository(
     if (!isComplete) unreadableValues.set(key, storedValue);
   }
 
-  let savedEntries: Entries = initialEntries;
+  let previousEntries: Entries = initialEntries;
+  const dirtyKeys = new Set<string>();
 
-  function getChangedKeys(entries: Entries): Set<string> {
-    const changedIds = [...Object.keys(entries), ...Object.keys(savedEntries)].filter(
-      (entryId) => entries[entryId] !== savedEntries[entryId],
+  function getChangedKeys(entries: Entries): string[] {
+    if (entries === previousEntries) return [];
+    const changedIds = [...Object.keys(entries), ...Object.keys(previousEntries)].filter(
+      (entryId) => entries[entryId] !== previousEntries[entryId],
     );
-    return new Set(changedIds.map((entryId) => getStorageKey(kindName, kind, entryId)));
+    return changedIds.map((entryId) => getStorageKey(kindName, kind, entryId));
   }
 
   function writeKey(key: string, entries: Entries): void {
@@ -57,9 +59,12 @@ export function openRepository(
   return {
     initialEntries,
     saveEntries: (entries) => {
-      if (entries === savedEntries) return;
-      for (const key of getChangedKeys(entries)) writeKey(key, entries);
-      savedEntries = entries;
+      for (const key of getChangedKeys(entries)) dirtyKeys.add(key);
+      previousEntries = entries;
+      for (const key of dirtyKeys) {
+        writeKey(key, entries);
+        dirtyKeys.delete(key);
+      }
     },
   };
 }

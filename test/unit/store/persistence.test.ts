@@ -115,6 +115,25 @@ describe('a failed write', () => {
   });
 });
 
+test('reset clears a shard that a partly failed save had written', () => {
+  const storage = createFakeStorage();
+  const store = openStore(storage);
+  storage.isFull = true;
+  store.dispatch(recordAnswer('あ', true));
+  storage.isFull = false;
+  const writeValue = storage.set.bind(storage);
+  jest.spyOn(storage, 'set').mockImplementationOnce((key, value) => {
+    writeValue(key, value);
+    storage.isFull = true;
+  });
+  store.dispatch(recordAnswer('い', true));
+  storage.isFull = false;
+
+  store.dispatch(resetProgress());
+
+  expect(openStore(storage).getState().itemStats).toEqual({});
+});
+
 test('one answer rewrites under a tenth of the item stats', () => {
   const storage = createFakeStorage();
   const store = openStore(storage);
