@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has VoiceOver or TalkBack read `message` each time it changes. */
-export function useAnnouncement(message: string | undefined): void {
+export function useAnnouncement(message: string): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

@@ -1,6 +1,7 @@
 import { ALL_KANJI } from '../content/learningItems';
 import { ALL_PHRASES } from '../content/phrases';
 import type { Language } from '../localization/languages';
+import { isJapaneseNotation } from './folding/notations';
 import { NUMBER_PLACEHOLDER } from './indexing/corpus';
 import type { Match } from './matching/scores';
 import { findSlotValue } from './query/queryNumber';
@@ -13,7 +14,7 @@ function createHit(
   language: Language,
 ): SearchHit {
   const hit = { kind, id, exampleWord: entry.exampleWord };
-  if (notation === language || notation === 'ja' || notation === 'romaji') return hit;
+  if (notation === language || isJapaneseNotation(notation)) return hit;
   const matchedText = entry.text.replace(NUMBER_PLACEHOLDER, '…');
   return { ...hit, matchedText, matchedLanguage: notation };
 }
