@@ -1,29 +1,27 @@
 /** Checks the output of `npm run build:phones`. */
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { EXPORT_DIRECTORY, measurePhoneSizes } from '../support/phoneSizes';
 
-const OUTPUT_DIRECTORY = 'dist/phones';
 const MAX_SIZE_MB = 45;
 const STAND_IN_PATTERN = /^\/?(dev|test|node_modules\/axios)\//;
 
 function readJson(path) {
-  return JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, path), 'utf8'));
+  return JSON.parse(readFileSync(join(EXPORT_DIRECTORY, path), 'utf8'));
 }
 
 const { fileMetadata } = readJson('metadata.json');
+const sizes = measurePhoneSizes();
 const clipCount = readdirSync('assets/audio', { recursive: true }).filter((path) =>
   path.endsWith('.mp3'),
 ).length;
 
 for (const platform of ['ios', 'android']) {
-  const { bundle, assets } = fileMetadata[platform];
+  const { bundle } = fileMetadata[platform];
   const modulePaths = readJson(`${bundle}.map`).sources;
-  const filePaths = uniq([bundle, ...assets.map((asset) => asset.path)]);
-  const sizeMb = sumBy(filePaths, (path) => statSync(join(OUTPUT_DIRECTORY, path)).size) / 1e6;
+  const sizeMb = sizes[platform]['total MB'];
 
   assert.ok(
     modulePaths.includes('/Root.tsx'),

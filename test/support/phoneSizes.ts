@@ -5,9 +5,7 @@ import { uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { mapValues } from 'es-toolkit/object';
 
-import type { Table } from '../support/types';
-
-const EXPORT_DIRECTORY = 'dist/phones';
+export const EXPORT_DIRECTORY = 'dist/phones';
 
 interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
@@ -18,7 +16,7 @@ function getFileSizeMb(filePath: string): number {
 }
 
 /** Sums the files that the export's metadata lists for each platform. It lists no source map. */
-export function measurePhoneSizes(): Table {
+export function measurePhoneSizes() {
   const metadata: ExportMetadata = JSON.parse(
     readFileSync(path.join(EXPORT_DIRECTORY, 'metadata.json'), 'utf8'),
   );
